@@ -1,0 +1,13 @@
+// Runs the Expo CLI with the settings that let it work without a network, on any shell.
+const { spawnSync } = require('node:child_process');
+
+const { status } = spawnSync(
+  process.execPath,
+  [require.resolve('expo/bin/cli'), ...process.argv.slice(2)],
+  {
+    stdio: 'inherit',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+  },
+);
+
+process.exit(status ?? 1);
