@@ -1,0 +1,37 @@
+import { DEFAULT_CAP_RATES, type CapRate } from '@/domain/routing/cap';
+import type { Transaction } from './database';
+import { insertRows } from './rows';
+
+/** Returns the user's cap table, or the bundled one while it has not been edited. */
+export async function listCapRates(transaction: Transaction): Promise<readonly CapRate[]> {
+  const markerRows = await transaction.query('SELECT id FROM edited_cap_table');
+  if (markerRows.length === 0) return DEFAULT_CAP_RATES;
+  return transaction.query<CapRate>(
+    `SELECT id, rail, cap_pct AS capPct, cap_fixed_cents AS capFixedCents,
+       effective_from AS effectiveFrom, note
+     FROM cap_rates ORDER BY rowid`,
+  );
+}
+
+export function restoreDefaultCapRates(transaction: Transaction) {
+  return transaction.execute('DELETE FROM edited_cap_table');
+}
+
+/** Replaces the whole cap table with `capRates`. */
+export async function saveCapRates(transaction: Transaction, capRates: readonly CapRate[]) {
+  await restoreDefaultCapRates(transaction);
+  await transaction.execute('INSERT INTO edited_cap_table (id) VALUES (1)');
+  await insertRows(
+    transaction,
+    'cap_rates',
+    ['id', 'rail', 'cap_pct', 'cap_fixed_cents', 'effective_from', 'note'],
+    capRates.map((cap) => [
+      cap.id,
+      cap.rail,
+      cap.capPct,
+      cap.capFixedCents,
+      cap.effectiveFrom,
+      cap.note,
+    ]),
+  );
+}
