@@ -1,0 +1,8 @@
+import type { Option } from '@/components/SegmentedControl';
+
+export function createOptions<Value extends string>(
+  values: readonly Value[],
+  labels: Record<Value, string>,
+): Option<Value>[] {
+  return values.map((value) => ({ value, label: labels[value] }));
+}
