@@ -1,0 +1,3 @@
+import type { PolishService } from '@/services/polish.service';
+
+export const samplePolishService: PolishService = { isAvailable: async () => false };

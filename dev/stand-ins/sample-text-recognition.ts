@@ -1,0 +1,5 @@
+import type { TextRecognitionService } from '@/services/text-recognition.service';
+
+export const sampleTextRecognitionService: TextRecognitionService = {
+  recognizePrices: async () => [],
+};

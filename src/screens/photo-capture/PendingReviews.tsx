@@ -1,0 +1,3 @@
+export function PendingReviews(_: { venueId: string }) {
+  return null;
+}

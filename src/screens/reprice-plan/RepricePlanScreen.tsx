@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '@/components/Screen';
+
+export function RepricePlanScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="RepricePlan" />
+    </Screen>
+  );
+}

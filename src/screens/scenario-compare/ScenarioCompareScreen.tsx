@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '@/components/Screen';
+
+export function ScenarioCompareScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="ScenarioCompare" />
+    </Screen>
+  );
+}

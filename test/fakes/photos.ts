@@ -1,0 +1,3 @@
+export function createFakePhotoService() {
+  return { deleteFilesExcept: jest.fn(async () => undefined) };
+}

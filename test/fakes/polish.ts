@@ -1,0 +1,3 @@
+export function createFakePolishService() {
+  return { isAvailable: jest.fn(async () => true) };
+}
