@@ -1,0 +1,17 @@
+import { utils } from 'xlsx';
+import { escapeFormula } from './formula-escape';
+
+/** Without it, Excel reads a CSV file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
+const LINE_END = '\r\n';
+
+/** Writes `rows` as comma-separated text in which no cell is a formula. */
+export function writeCsv(rows: readonly (readonly string[])[]): string {
+  const sheet = utils.aoa_to_sheet(
+    rows.map((row) => row.map(escapeFormula)),
+    { dense: true },
+  );
+  // xlsx quotes a cell only for the first character of `RS`, so it would leave a line feed bare.
+  const forceQuotes = rows.some((row) => row.some((cell) => cell.includes('\n')));
+  return BYTE_ORDER_MARK + utils.sheet_to_csv(sheet, { RS: LINE_END, forceQuotes }) + LINE_END;
+}
