@@ -1,8 +1,6 @@
 import { sumBy } from './collection';
-import { RAIL_KINDS, type PaymentMix, type RailKind } from './payment-mix';
+import { RAIL_KINDS, SHARE_DECIMAL_COUNT, type PaymentMix, type RailKind } from './payment-mix';
 import { roundToDecimals } from './percent';
-
-const SHARE_DECIMAL_COUNT = 2;
 
 /** Typical fractions of card sales. Debit takes the rest, 0.46, and with it any rounding error. */
 const TYPICAL_CARD_FRACTIONS = new Map<RailKind, number>([
@@ -11,7 +9,7 @@ const TYPICAL_CARD_FRACTIONS = new Map<RailKind, number>([
   ['AMEX', 0.04],
 ]);
 
-export interface OneRateInputs {
+interface OneRateInputs {
   ratePct: number;
   cashSharePct: number;
   averageTransactionCents: number;

@@ -25,7 +25,9 @@ export const PRICING_PLAN_LABELS: Record<PricingPlan, string> = {
 };
 
 export const MAX_RATE_PCT = 10;
+export const SHARE_DECIMAL_COUNT = 2;
 const SHARE_TOLERANCE_PCT = 0.1;
+const MAX_FIXED_FEE_FRACTION = 0.5;
 
 export interface PaymentRail {
   kind: RailKind;
@@ -53,8 +55,32 @@ export function calculateCardSharePct(rails: readonly PaymentRail[]): number {
   return sumBy(rails.filter(isCardRail), (rail) => rail.sharePct);
 }
 
+export function calculateTotalSharePct(rails: readonly PaymentRail[]): number {
+  return sumBy(rails, (rail) => rail.sharePct);
+}
+
+/** Returns the share that `totalSharePct` lacks of 100; negative when it exceeds 100. */
+export function calculateUnassignedSharePct(totalSharePct: number): number {
+  return roundToDecimals(100 - totalSharePct, 6);
+}
+
 export function isShareTotalValid(totalSharePct: number): boolean {
-  return roundToDecimals(Math.abs(totalSharePct - 100), 6) <= SHARE_TOLERANCE_PCT;
+  return Math.abs(calculateUnassignedSharePct(totalSharePct)) <= SHARE_TOLERANCE_PCT;
+}
+
+/** `18` becomes `18` and `41.8649` becomes `41.86`. */
+export function formatDecimalShare(sharePct: number): string {
+  return String(roundToDecimals(sharePct, SHARE_DECIMAL_COUNT));
+}
+
+/** True when the cost of `rails` depends on the average transaction. */
+export function hasFixedFee(rails: readonly PaymentRail[]): boolean {
+  return rails.some((rail) => isCardRail(rail) && rail.sharePct > 0 && rail.fixedFeeCents > 0);
+}
+
+/** Keeps a rail's cost well below 100% of a sale, where no uplift could cover it. */
+export function isFixedFeeValid(fixedFeeCents: number, averageTransactionCents: number): boolean {
+  return fixedFeeCents <= averageTransactionCents * MAX_FIXED_FEE_FRACTION;
 }
 
 /** Returns all sales, cash included, or null when the mix has no card share to scale from. */
