@@ -1,10 +1,6 @@
 import { isCardRail, type PaymentRail, type RailKind } from '../payment-mix';
 import type { Cap } from '../routing/cap';
-import {
-  calculateAllInRatePct,
-  calculateRailCostPct,
-  type CostInputs,
-} from './card-cost';
+import { calculateAllInRatePct, calculateRailCostPct, type CostInputs } from './card-cost';
 import type { Scenario } from './scenario';
 import { calculateBaseUplift, calculateUplift } from './uplift';
 
