@@ -29,21 +29,24 @@ const PRICE_GRIDS: Record<RoundingRule, PriceGrid> = {
   END_0_90: { stepCents: 100, endingCents: 90, biasCents: 99 },
 };
 
-function floorToGrid(priceCents: number, grid: PriceGrid): number {
-  const gridPriceCents = priceCents - ((priceCents - grid.endingCents) % grid.stepCents);
-  return gridPriceCents > MAX_PRICE_CENTS ? MAX_PRICE_CENTS : gridPriceCents;
+/** Returns a function that adds `biasCents` to a price and takes the allowed price at or below. */
+function createGridFloor({ stepCents, endingCents }: PriceGrid, biasCents: number) {
+  const maxPriceCents = MAX_PRICE_CENTS;
+  return (priceCents: number) => {
+    const biasedCents = priceCents + biasCents;
+    const gridPriceCents = biasedCents - ((biasedCents - endingCents) % stepCents);
+    return gridPriceCents > maxPriceCents ? maxPriceCents : gridPriceCents;
+  };
 }
 
-/** Rounds `priceCents` by `rule`, to at most `MAX_PRICE_CENTS`. */
-export function roundPrice(priceCents: number, rule: RoundingRule): number {
+/** Returns the price functions of `rule`. Neither gives more than `MAX_PRICE_CENTS`. */
+export function createRounding(rule: RoundingRule) {
   const grid = PRICE_GRIDS[rule];
-  return floorToGrid(priceCents + grid.biasCents, grid);
-}
-
-/** Returns the smallest price above `priceCents` that `rule` allows, to at most the maximum. */
-export function getNextPrice(priceCents: number, rule: RoundingRule): number {
-  const grid = PRICE_GRIDS[rule];
-  return floorToGrid(priceCents + grid.stepCents, grid);
+  return {
+    roundPrice: createGridFloor(grid, grid.biasCents),
+    /** Returns the smallest price above its argument that the rule allows. */
+    getNextPrice: createGridFloor(grid, grid.stepCents),
+  };
 }
 
 const MINOR_UNIT_SUFFIXES: Record<string, string> = { $: 'c', '€': 'c', '£': 'p' };

@@ -5,7 +5,7 @@ import { applyCaps, calculateBlendedCostPct, type CostInputs } from './card-cost
 import type { Scenario } from './scenario';
 
 /** An uplift is held in parts per billion, so that its product with a price is an exact integer. */
-export const UPLIFT_SCALE = 1e9;
+const UPLIFT_SCALE = 1e9;
 
 export interface UpliftInputs extends CostInputs {
   scenario: Scenario;
@@ -58,6 +58,11 @@ export function calculateUplift(inputs: UpliftInputs): Uplift {
     upliftPpb,
     upliftPct: (upliftPpb * 100) / UPLIFT_SCALE,
   };
+}
+
+/** Returns `amountCents` × the uplift, rounded half up to the cent. */
+export function calculateRiseCents(amountCents: number, upliftPpb: number): number {
+  return Math.floor((amountCents * upliftPpb) / UPLIFT_SCALE + 0.5);
 }
 
 /** Returns the uplift of `scenario` at the entered rates, without caps or other options. */
