@@ -41,8 +41,7 @@ export async function listVenueSummaries(transaction: Transaction): Promise<Venu
   const rows = await transaction.query<VenueRow & Omit<VenueSummary, keyof Venue>>(
     `SELECT ${VENUE_COLUMNS},
        (SELECT count(*) FROM menus WHERE venue_id = venues.id) AS menuCount,
-       (SELECT max(applied_at) FROM plans JOIN menus ON menus.id = menu_id
-        WHERE venue_id = venues.id) AS repricedAt
+       (SELECT max(repriced_at) FROM menus WHERE venue_id = venues.id) AS repricedAt
      FROM venues ORDER BY created_at, rowid`,
   );
   const mixesByVenueId = await loadPaymentMixes(

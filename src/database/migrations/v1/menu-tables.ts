@@ -4,6 +4,7 @@ CREATE TABLE menus (
   venue_id TEXT NOT NULL REFERENCES venues ON DELETE CASCADE,
   name TEXT NOT NULL,
   source TEXT NOT NULL,
+  repriced_at TEXT,
   updated_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX menus_by_venue ON menus (venue_id);

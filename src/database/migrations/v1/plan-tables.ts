@@ -1,5 +1,6 @@
 // A plan keeps its own copy of its inputs and lines, and `target_id` is no foreign key, so that it
-// reads and exports the same after the menu or the payment mix changes.
+// reads and exports the same after the menu or the payment mix changes. `previous_repriced_at` is
+// the menu's `repriced_at` from before the plan was applied, which an undo restores.
 export const PLAN_TABLES = `
 CREATE TABLE plans (
   id TEXT PRIMARY KEY,
@@ -11,7 +12,8 @@ CREATE TABLE plans (
   raised_count INTEGER NOT NULL,
   line_count INTEGER NOT NULL,
   created_at TEXT NOT NULL,
-  applied_at TEXT
+  applied_at TEXT,
+  previous_repriced_at TEXT
 ) STRICT;
 CREATE INDEX plans_by_menu ON plans (menu_id, created_at);
 
