@@ -1,4 +1,5 @@
 import { groupBy } from '@/domain/collection';
+import type { MenuItemEdit, OptionEdit } from '@/domain/menu/item-edit';
 import {
   groupByCategory,
   type Extra,
@@ -7,36 +8,23 @@ import {
   type Variant,
 } from '@/domain/menu/menu';
 import type { PriceLine, PriceLineType } from '@/domain/menu/price-line';
-import type { SqlValue, Transaction } from './database';
-import { insertRows, queryRequiredRow } from './rows';
+import type { Transaction } from './database';
+import {
+  deleteOptions,
+  insertOptions,
+  loadOptionsByItemId,
+  PRICE_COLUMNS,
+} from './item-option.repository';
+import { getNextSortIndex, renumberMenuItems } from './menu-order.repository';
+import { insertRows } from './rows';
 
-const PRICE_COLUMNS = ['price_cents', 'weekly_volume', 'sort_index'];
 const ITEM_COLUMNS = ['id', 'menu_id', 'category', 'name', 'description', 'sku', ...PRICE_COLUMNS];
-const VARIANT_COLUMNS = ['id', 'item_id', 'label', 'sku', ...PRICE_COLUMNS];
-const EXTRA_COLUMNS = ['id', 'item_id', 'label', ...PRICE_COLUMNS];
 
 const TABLES_BY_LINE_TYPE: Record<PriceLineType, string> = {
   ITEM: 'menu_items',
   VARIANT: 'variants',
   EXTRA: 'extras',
 };
-
-async function loadOptionsByItemId<Option>(
-  transaction: Transaction,
-  menuId: string,
-  table: 'variants' | 'extras',
-): Promise<(itemId: string) => Option[]> {
-  const rows = await transaction.query<Option & { itemId: string }>(
-    `SELECT item_id AS itemId, option.id, label, ${table === 'variants' ? 'option.sku,' : ''}
-       option.price_cents AS priceCents, option.weekly_volume AS weeklyVolume
-     FROM ${table} AS option JOIN menu_items ON menu_items.id = item_id
-     WHERE menu_id = ? ORDER BY option.sort_index`,
-    [menuId],
-  );
-  const rowsByItemId = groupBy(rows, (row) => row.itemId);
-  return (itemId) =>
-    (rowsByItemId.get(itemId) ?? []).map(({ itemId: _, ...option }) => option as Option);
-}
 
 /** Returns the items in menu order, with the items of each category adjacent. */
 export async function listMenuItems(transaction: Transaction, menuId: string): Promise<MenuItem[]> {
@@ -66,47 +54,66 @@ export async function insertMenuItems(
   menuId: string,
   items: readonly MenuItemDraft[],
 ) {
-  const { firstIndex } = await queryRequiredRow<{ firstIndex: number }>(
-    transaction,
-    'SELECT coalesce(max(sort_index) + 1, 0) AS firstIndex FROM menu_items WHERE menu_id = ?',
-    [menuId],
-  );
-  const itemRows: SqlValue[][] = [];
-  const variantRows: SqlValue[][] = [];
-  const extraRows: SqlValue[][] = [];
-  items.forEach((item, itemIndex) => {
-    const itemId = transaction.generateId();
-    const { category, name, description, sku, priceCents, weeklyVolume } = item;
-    const sortIndex = firstIndex + itemIndex;
-    itemRows.push([
-      itemId,
-      menuId,
-      category,
-      name,
-      description,
-      sku,
-      priceCents,
-      weeklyVolume,
-      sortIndex,
-    ]);
-    item.variants.forEach(({ label, sku, priceCents, weeklyVolume }, index) =>
-      variantRows.push([
-        transaction.generateId(),
-        itemId,
-        label,
-        sku,
-        priceCents,
-        weeklyVolume,
-        index,
-      ]),
-    );
-    item.extras.forEach(({ label, priceCents, weeklyVolume }, index) =>
-      extraRows.push([transaction.generateId(), itemId, label, priceCents, weeklyVolume, index]),
-    );
-  });
+  const firstIndex = await getNextSortIndex(transaction, menuId);
+  const newItems = items.map((item) => ({ ...item, id: transaction.generateId() }));
+  const itemRows = newItems.map((item, index) => [
+    item.id,
+    menuId,
+    item.category,
+    item.name,
+    item.description,
+    item.sku,
+    item.priceCents,
+    item.weeklyVolume,
+    firstIndex + index,
+  ]);
   await insertRows(transaction, 'menu_items', ITEM_COLUMNS, itemRows);
-  await insertRows(transaction, 'variants', VARIANT_COLUMNS, variantRows);
-  await insertRows(transaction, 'extras', EXTRA_COLUMNS, extraRows);
+  await insertOptions(transaction, newItems, () => transaction.generateId());
+  await markMenuUpdated(transaction, menuId);
+}
+
+/** Replaces an item's contents. An item that changes category becomes the last of the new one. */
+export async function updateMenuItem(
+  transaction: Transaction,
+  menuId: string,
+  itemId: string,
+  edit: MenuItemEdit,
+) {
+  const { category, name, description, sku, priceCents, weeklyVolume } = edit;
+  await renumberMenuItems(transaction, menuId);
+  const lastIndex = await getNextSortIndex(transaction, menuId);
+  await transaction.execute(
+    `UPDATE menu_items SET sort_index = iif(category = ?1, sort_index, ?2), category = ?1,
+       name = ?3, description = ?4, sku = ?5, price_cents = ?6, weekly_volume = ?7
+     WHERE id = ?8`,
+    [category, lastIndex, name, description, sku, priceCents, weeklyVolume, itemId],
+  );
+  await deleteOptions(transaction, itemId);
+  await insertOptions(
+    transaction,
+    [{ ...edit, id: itemId }],
+    (option: OptionEdit) => option.id ?? transaction.generateId(),
+  );
+  await markMenuUpdated(transaction, menuId);
+}
+
+export async function deleteMenuItem(transaction: Transaction, menuId: string, itemId: string) {
+  await renumberMenuItems(transaction, menuId);
+  await transaction.execute('DELETE FROM menu_items WHERE id = ?', [itemId]);
+  await markMenuUpdated(transaction, menuId);
+}
+
+/** Stores the order and the categories of `items`, which must be all of the menu's. */
+export async function updateItemOrder(
+  transaction: Transaction,
+  menuId: string,
+  items: readonly Pick<MenuItem, 'id' | 'category'>[],
+) {
+  await transaction.execute(
+    `UPDATE menu_items SET sort_index = entry.key, category = entry.value ->> 1
+     FROM json_each(?) AS entry WHERE menu_items.id = entry.value ->> 0`,
+    [JSON.stringify(items.map(({ id, category }) => [id, category]))],
+  );
   await markMenuUpdated(transaction, menuId);
 }
 

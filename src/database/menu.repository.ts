@@ -3,15 +3,30 @@ import type { Transaction } from './database';
 import { listMenuItems } from './menu-item.repository';
 import { queryRequiredRow } from './rows';
 
+const SUMMARY_COLUMNS = `
+  menus.id, name, (SELECT count(*) FROM menu_items WHERE menu_id = menus.id) AS itemCount,
+  count(plans.id) AS planCount, max(created_at) AS lastPlanCreatedAt,
+  max(applied_at) AS repricedAt`;
+
 export function listMenuSummaries(transaction: Transaction, venueId: string) {
   return transaction.query<MenuSummary>(
-    `SELECT menus.id, name,
-       (SELECT count(*) FROM menu_items WHERE menu_id = menus.id) AS itemCount,
-       count(plans.id) AS planCount, max(created_at) AS lastPlanCreatedAt,
-       max(applied_at) AS repricedAt
-     FROM menus LEFT JOIN plans ON menu_id = menus.id
+    `SELECT ${SUMMARY_COLUMNS} FROM menus LEFT JOIN plans ON menu_id = menus.id
      WHERE venue_id = ? GROUP BY menus.id ORDER BY menus.rowid`,
     [venueId],
+  );
+}
+
+export interface MenuOverview extends MenuSummary {
+  photoCount: number;
+}
+
+export function getMenuOverview(transaction: Transaction, menuId: string) {
+  return queryRequiredRow<MenuOverview>(
+    transaction,
+    `SELECT ${SUMMARY_COLUMNS},
+       (SELECT count(*) FROM menu_photos WHERE menu_id = menus.id) AS photoCount
+     FROM menus LEFT JOIN plans ON menu_id = menus.id WHERE menus.id = ? GROUP BY menus.id`,
+    [menuId],
   );
 }
 

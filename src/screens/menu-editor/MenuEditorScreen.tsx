@@ -1,22 +1,37 @@
-import { Button, IconButton } from '@/components/Button';
-import { Screen, ScreenHeader } from '@/components/Screen';
+import { QueryScreen } from '@/components/QueryView';
+import { getMenuOverview } from '@/database/menu.repository';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useMenuWithVenue } from '@/hooks/useMenuWithVenue';
 import type { RouteProps } from '@/navigation/routes';
+import { MenuEditor, type MenuEditorProps } from './MenuEditor';
+import { useItemOrder } from './useItemOrder';
 
-export function MenuEditorScreen({ navigation, route }: RouteProps<'MenuEditor'>) {
-  const { menuId } = route.params;
+function MenuEditorWithOverview(props: Omit<MenuEditorProps, 'overview'>) {
+  const { id: menuId, name } = props.menu;
+  const overviewQuery = useDatabaseQuery(['menuOverview', menuId], (transaction) =>
+    getMenuOverview(transaction, menuId),
+  );
   return (
-    <Screen>
-      <ScreenHeader title="Menu">
-        <IconButton
-          icon="ios-share"
-          label="Export"
-          onPress={() => navigation.navigate('Export', { menuId })}
+    <QueryScreen title={name} query={overviewQuery}>
+      {(overview) => <MenuEditor {...props} overview={overview} />}
+    </QueryScreen>
+  );
+}
+
+export function MenuEditorScreen({ route }: RouteProps<'MenuEditor'>) {
+  const { menuId } = route.params;
+  const menuQuery = useMenuWithVenue(menuId);
+  const { pendingItems, saveOrder } = useItemOrder(menuId);
+  return (
+    <QueryScreen title="Menu" query={menuQuery}>
+      {({ menu, venue }) => (
+        <MenuEditorWithOverview
+          menu={{ ...menu, items: pendingItems ?? menu.items }}
+          currency={venue.currency}
+          isSavingOrder={pendingItems !== null}
+          onReorder={saveOrder}
         />
-      </ScreenHeader>
-      <Button
-        label="Plan new prices"
-        onPress={() => navigation.navigate('RepricePlan', { menuId })}
-      />
-    </Screen>
+      )}
+    </QueryScreen>
   );
 }
