@@ -1,6 +1,8 @@
 import type { SharingService } from '@/services/sharing.service';
+import { getPreviewSetting } from '../preview-settings';
 
 function createTextUrl(text: string, type: string): string {
+  if (getPreviewSetting('fault') === 'sharing') throw new Error('Injected fault: sharing');
   return URL.createObjectURL(new Blob([text], { type: `${type};charset=utf-8` }));
 }
 

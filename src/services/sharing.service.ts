@@ -3,6 +3,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import type { PdfPage } from '@/domain/export/pdf-page';
+
 export interface CsvDocument {
   fileName: string;
   text: string;
@@ -11,8 +13,7 @@ export interface CsvDocument {
 export interface PdfDocument {
   fileName: string;
   html: string;
-  /** In points. */
-  page: { width: number; height: number; margin: number };
+  page: PdfPage;
 }
 
 /** Each `share` function also resolves when the user cancels, so it never proves a delivery. */
@@ -26,6 +27,9 @@ export interface SharingService {
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'ImagePicker', 'Print'];
+
+/** Left unset, Android's WebView scales the printed text by the system font size. */
+const PRINT_TEXT_ZOOM_PCT = 100;
 
 function deleteCacheDirectory(name: string) {
   const directory = new Directory(Paths.cache, name);
@@ -48,8 +52,9 @@ export const expoSharingService: SharingService = {
   },
 
   async sharePdf({ fileName, html, page: { width, height, margin } }) {
+    // `margins` applies on iOS; Android takes them from the document's `@page` rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: PRINT_TEXT_ZOOM_PCT });
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

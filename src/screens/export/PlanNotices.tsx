@@ -1,0 +1,47 @@
+import { Notice } from '@/components/Notice';
+import { getPlan } from '@/database/plan.repository';
+import { formatCount } from '@/domain/count';
+import { isPlanExportOutdated } from '@/domain/export/plan-export';
+import type { Menu } from '@/domain/menu/menu';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+export function OutdatedPlanNotice({ menu, planId }: { menu: Menu; planId: string }) {
+  const navigation = useRootNavigation();
+  const { data: planLines } = useDatabaseQuery(
+    ['planLines', planId],
+    async (transaction) => (await getPlan(transaction, planId)).lines,
+  );
+  if (!planLines || !isPlanExportOutdated(menu.items, planLines)) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="history"
+      title="The menu has changed since this plan."
+      action={{
+        label: 'Plan again',
+        onPress: () =>
+          navigation.navigate('RepricePlan', { menuId: menu.id, sourcePlanId: planId }),
+      }}
+    >
+      Files with the plan’s prices show the menu as it was then.
+    </Notice>
+  );
+}
+
+interface ComparisonOnlyNoticeProps {
+  planCount: number;
+  /** True when the user came from one of those plans. */
+  isRequested: boolean;
+}
+
+export function ComparisonOnlyNotice({ planCount, isRequested }: ComparisonOnlyNoticeProps) {
+  const title = isRequested
+    ? 'The plan you opened can’t be exported.'
+    : `${formatCount(planCount, 'plan')} can’t be exported.`;
+  return (
+    <Notice tone={isRequested ? 'warning' : 'textMuted'} title={title}>
+      Card surcharges have ended in Australia, so a plan that keeps one is for comparison only.
+    </Notice>
+  );
+}

@@ -1,0 +1,81 @@
+import { XStack, YStack } from 'tamagui';
+
+import { ListCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { RailDot } from '@/components/RailDot';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { formatMoney, formatWholeMoney } from '@/domain/money';
+import { RAIL_LABELS } from '@/domain/payment-mix';
+import { formatPercent } from '@/domain/percent';
+import type { RailSaving } from '@/domain/routing/savings';
+import type { Venue } from '@/domain/venue';
+
+function describeCap({ capRatePct }: RailSaving, { acquirerMarginPct }: Venue): string {
+  if (capRatePct === null) return 'No cap';
+  const margin = acquirerMarginPct === null ? 'your' : formatPercent(acquirerMarginPct);
+  return `${formatPercent(capRatePct)} cap + ${margin} margin`;
+}
+
+function RateRow({ rail, venue }: { rail: RailSaving; venue: Venue }) {
+  const isLowered = rail.yearlyCapSavingCents > 0;
+  const isWithinCap = !isLowered && rail.capRatePct !== null && venue.acquirerMarginPct !== null;
+  const [rateText, modelledRateText] = [rail.ratePct, rail.modelledRatePct].map((ratePct) =>
+    formatPercent(ratePct),
+  );
+  return (
+    <YStack accessible gap="$xxs" paddingVertical="$md">
+      <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$md">
+        <XStack alignItems="center" gap="$sm">
+          <RailDot kind={rail.kind} />
+          <Text variant="label">{RAIL_LABELS[rail.kind]}</Text>
+        </XStack>
+        <XStack alignItems="center" gap="$xs">
+          {isLowered ? (
+            <>
+              <Text variant="hint" aria-label={`${rateText} now, down to`}>
+                {rateText}
+              </Text>
+              <Icon name="arrow-forward" size="iconSmall" color="$textMuted" />
+            </>
+          ) : null}
+          <Text variant="header">{modelledRateText}</Text>
+        </XStack>
+      </XStack>
+      <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$sm">
+        <Text variant="hint">{describeCap(rail, venue)}</Text>
+        {isLowered ? (
+          <Tag
+            tone="success"
+            label={`Saves ${formatWholeMoney(rail.yearlyCapSavingCents, venue.currency)}`}
+          />
+        ) : null}
+        {isWithinCap ? <Tag tone="textMuted" label="Already within" /> : null}
+      </XStack>
+      {rail.fixedFeeCents > 0 ? (
+        <Text variant="hint">Plus {formatMoney(rail.fixedFeeCents, venue.currency)} a sale</Text>
+      ) : null}
+    </YStack>
+  );
+}
+
+/** Lists each rail that has sales, with its rate now and modelled. */
+export function RateTable({ rails, venue }: { rails: readonly RailSaving[]; venue: Venue }) {
+  const isModelled = rails.some((rail) => rail.yearlyCapSavingCents > 0);
+  return (
+    <>
+      <SectionHeader
+        title={isModelled ? 'Your rates, now and with the caps' : 'Your rates'}
+        hint={`Of each card type’s sales.${isModelled ? ' Savings are for a year.' : ''}`}
+      />
+      <ListCard>
+        {rails
+          .filter((rail) => rail.sharePct > 0)
+          .map((rail) => (
+            <RateRow key={rail.kind} rail={rail} venue={venue} />
+          ))}
+      </ListCard>
+    </>
+  );
+}
