@@ -54,7 +54,13 @@ export const expoSharingService: SharingService = {
   async sharePdf({ fileName, html, page: { width, height, margin } }) {
     // `margins` applies on iOS; Android takes them from the document's `@page` rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: PRINT_TEXT_ZOOM_PCT });
+    const { uri } = await printToFileAsync({
+      html,
+      width,
+      height,
+      margins,
+      textZoom: PRINT_TEXT_ZOOM_PCT,
+    });
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

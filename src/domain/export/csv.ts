@@ -1,14 +1,20 @@
-import { utils } from 'xlsx';
+import { utils, type CellObject } from 'xlsx';
 import { escapeFormula } from './formula-escape';
 
 /** Without it, Excel reads a CSV file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 
+/** Setting the display text `w` spares xlsx a pass through its number formatter. */
+function createTextCell(text: string): CellObject {
+  const escapedText = escapeFormula(text);
+  return { t: 's', v: escapedText, w: escapedText };
+}
+
 /** Writes `rows` as comma-separated text in which no cell is a formula. */
 export function writeCsv(rows: readonly (readonly string[])[]): string {
   const sheet = utils.aoa_to_sheet(
-    rows.map((row) => row.map(escapeFormula)),
+    rows.map((row) => row.map(createTextCell)),
     { dense: true },
   );
   // xlsx quotes a cell only for the first character of `RS`, so it would leave a line feed bare.

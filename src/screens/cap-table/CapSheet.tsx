@@ -61,7 +61,10 @@ export function CapSheet({ cap, capRates, onClose }: CapSheetProps) {
   const saveCap = useDatabaseWrite(
     (transaction, draft: CapRateDraft) =>
       cap ? updateCapRate(transaction, cap.id, draft) : insertCapRate(transaction, draft),
-    { errorMessage: 'The cap could not be saved. What you typed is still here.', onSuccess: onClose },
+    {
+      errorMessage: 'The cap could not be saved. What you typed is still here.',
+      onSuccess: onClose,
+    },
   );
   const handleSave = handleSubmit((values) => saveCap.run(toCapRateDraft(values)));
 

@@ -40,7 +40,7 @@ export function PdfCard({ menu, plan, isPlanRequested, fileSharing }: PdfCardPro
   return (
     <FileCard icon="menu-book" title="PDF menu" purpose="For printing and putting on the counter">
       {plan ? (
-        <SegmentedControl
+        <SegmentedControl<PriceSource>
           label="Prices to print"
           options={PRICE_SOURCE_OPTIONS}
           value={source}

@@ -75,7 +75,11 @@ export function RoutingReport({ venue, mix, savings, onOpenPayments }: RoutingRe
           <Notice
             tone="warning"
             title="Your card split is an estimate."
-            action={{ label: 'Edit', accessibilityLabel: 'Edit card split', onPress: onOpenPayments }}
+            action={{
+              label: 'Edit',
+              accessibilityLabel: 'Edit card split',
+              onPress: onOpenPayments,
+            }}
           >
             Your own shares give a better figure.
           </Notice>

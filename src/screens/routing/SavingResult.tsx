@@ -84,7 +84,11 @@ export function SavingResult({ savings, currency, nextStep }: SavingResultProps)
         />
       </ListCard>
       {isWorkingOpen ? (
-        <WorkingSheet savings={savings} currency={currency} onClose={() => setIsWorkingOpen(false)} />
+        <WorkingSheet
+          savings={savings}
+          currency={currency}
+          onClose={() => setIsWorkingOpen(false)}
+        />
       ) : null}
     </>
   );

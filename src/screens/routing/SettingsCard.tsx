@@ -29,7 +29,8 @@ interface SettingsCardProps {
 
 export function SettingsCard({ settings, ...handlers }: SettingsCardProps) {
   const { acquirerMarginPct, dualNetworkSharePct, isRoutingEnabled } = settings;
-  const marginText = acquirerMarginPct === null ? 'Add' : `${formatDecimalRate(acquirerMarginPct)}%`;
+  const marginText =
+    acquirerMarginPct === null ? 'Add' : `${formatDecimalRate(acquirerMarginPct)}%`;
   return (
     <>
       <SectionHeader title="Your figures" hint="The estimate is only as good as these." />

@@ -81,7 +81,11 @@ export function WorkingSheet({ savings, currency, onClose }: WorkingSheetProps) 
         </WorkingSection>
       ) : null}
       <YStack paddingHorizontal="$lg">
-        <FigureRow label="Total a year" value={formatMoney(totalYearlyCents ?? 0, currency)} isTotal />
+        <FigureRow
+          label="Total a year"
+          value={formatMoney(totalYearlyCents ?? 0, currency)}
+          isTotal
+        />
       </YStack>
     </Sheet>
   );

@@ -70,7 +70,7 @@ export function describeTotal({ caps, routing }: Savings): string {
     return `${routingSentence}Add your provider’s margin to see what the caps could save.`;
   }
   if (routing.reason === null) return 'If your provider turns on least-cost routing.';
-  return caps.reason === 'NO_CARD_SALES'
-    ? 'The estimate starts from your card sales, and this venue has none entered.'
-    : 'Your figures show nothing to gain from the caps or from routing.';
+  if (routing.reason === 'NO_CARD_SALES') return 'This venue has no card sales to estimate from.';
+  if (routing.reason === 'NO_DEBIT_RATES') return 'Add your eftpos and debit rates to compare them.';
+  return 'Your figures show nothing to gain from the caps or from routing.';
 }
