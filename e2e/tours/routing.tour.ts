@@ -65,7 +65,7 @@ test('routing and the cap table when they fail to load', async ({ app }) => {
   await app.press('Try again');
   await app.expectText('Your figures');
   await app.setFault('database-read');
-  await app.press(/Cap table/);
+  await app.press(/Edit the caps/);
   await app.expectText('This didn’t load');
   await app.capture('cap-table-failed');
 });
@@ -73,7 +73,7 @@ test('routing and the cap table when they fail to load', async ({ app }) => {
 test('editing the cap table', async ({ app }) => {
   await app.launchWithSamples();
   await openRouting(app, /Wattle Street Café/);
-  await app.press(/Cap table/);
+  await app.press(/Edit the caps/);
   await app.expectText('In effect');
   await app.capture('cap-table');
   await app.press('Add cap');
@@ -99,7 +99,7 @@ test('editing the cap table', async ({ app }) => {
 test('an empty cap table', async ({ app }) => {
   await app.launchWithSamples();
   await openRouting(app, /Wattle Street Café/);
-  await app.press(/Cap table/);
+  await app.press(/Edit the caps/);
   for (const capName of [/^eftpos/, /^Debit/, /^Credit/]) {
     await app.press(capName);
     await app.press('Delete cap');
@@ -119,7 +119,7 @@ test('routing with large amounts @extreme', async ({ app }) => {
   await app.press('Close');
   await app.scrollTo('Your rates, now');
   await app.capture('routing-rates-extreme');
-  await app.press(/Cap table/);
+  await app.press(/Edit the caps/);
   await app.press(/^Debit/);
   await app.capture('cap-table-extreme');
 });

@@ -14,7 +14,7 @@ import { CapList } from './CapList';
 import { CapSheet } from './CapSheet';
 import { RestoreCapsButton } from './RestoreCapsButton';
 
-const TITLE = 'Cap table';
+const TITLE = 'Interchange caps';
 
 export function CapTableScreen() {
   const [sheet, setSheet] = useState<{ cap: CapRate | null } | null>(null);
@@ -31,7 +31,7 @@ export function CapTableScreen() {
           <ScreenBody>
             {capRates.length === 0 ? (
               <EmptyState
-                icon="rule"
+                icon="percent"
                 title="No caps"
                 message="Without a cap, there is no cap saving to estimate."
               >

@@ -3,9 +3,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryScreen, QueryView } from '@/components/QueryView';
 import { Screen, ScreenHeader } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
-import { listPlanSummaries } from '@/database/plan.repository';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useMenuWithVenue } from '@/hooks/useMenuWithVenue';
+import { usePlanSummaries } from '@/hooks/useSavedPlans';
 import type { RouteProps } from '@/navigation/routes';
 import { ExportFiles } from './ExportFiles';
 
@@ -14,9 +13,7 @@ const TITLE = 'Export';
 export function ExportScreen({ route, navigation }: RouteProps<'Export'>) {
   const { menuId, planId } = route.params;
   const menuQuery = useMenuWithVenue(menuId);
-  const plansQuery = useDatabaseQuery(['planSummaries', menuId], (transaction) =>
-    listPlanSummaries(transaction, menuId),
-  );
+  const plansQuery = usePlanSummaries(menuId);
 
   const emptyState = (
     <ScreenBody>

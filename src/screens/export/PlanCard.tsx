@@ -8,23 +8,16 @@ import { RadioRow } from '@/components/RadioRow';
 import { ResultCard, ResultLink } from '@/components/ResultCard';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { formatCount, formatNumber } from '@/domain/count';
 import { formatDate } from '@/domain/date';
-import { getRoundingRuleLabel } from '@/domain/pricing/rounding';
 import type { SavedPlanSummary } from '@/domain/pricing/saved-plan';
-import { SCENARIO_LABELS } from '@/domain/pricing/scenario';
+import { describeChoices, formatRaisedShare } from '../plan-parts/plan-text';
 
 function formatSavedTime({ createdAt }: SavedPlanSummary): string {
   return `${formatDate(createdAt)}, ${format(parseISO(createdAt), 'h:mm aaa')}`;
 }
 
 function describeRises({ raisedCount, lineCount }: SavedPlanSummary): string {
-  return `${formatNumber(raisedCount)} of ${formatCount(lineCount, 'price')} raised`;
-}
-
-function describeChoices(plan: SavedPlanSummary, currency: string): string {
-  const parts = [SCENARIO_LABELS[plan.scenario], getRoundingRuleLabel(plan.roundingRule, currency)];
-  return [...parts, ...(plan.appliedAt ? ['Applied'] : [])].join(' · ');
+  return `${formatRaisedShare(raisedCount, lineCount)} raised`;
 }
 
 interface PlanCardProps {

@@ -1,18 +1,20 @@
+import { useMemo } from 'react';
+
 import { Notice } from '@/components/Notice';
-import { getPlan } from '@/database/plan.repository';
 import { formatCount } from '@/domain/count';
 import { isPlanExportOutdated } from '@/domain/export/plan-export';
 import type { Menu } from '@/domain/menu/menu';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useSavedPlan } from '@/hooks/useSavedPlans';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 export function OutdatedPlanNotice({ menu, planId }: { menu: Menu; planId: string }) {
   const navigation = useRootNavigation();
-  const { data: planLines } = useDatabaseQuery(
-    ['planLines', planId],
-    async (transaction) => (await getPlan(transaction, planId)).lines,
+  const { data: plan } = useSavedPlan(planId);
+  const isOutdated = useMemo(
+    () => plan !== undefined && isPlanExportOutdated(menu.items, plan.lines),
+    [menu.items, plan],
   );
-  if (!planLines || !isPlanExportOutdated(menu.items, planLines)) return null;
+  if (!isOutdated) return null;
   return (
     <Notice
       tone="warning"

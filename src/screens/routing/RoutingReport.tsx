@@ -62,7 +62,7 @@ export function RoutingReport({ venue, mix, savings, onOpenPayments }: RoutingRe
           <ListCard>
             <SwitchRow
               label="Count the caps"
-              hint="The default caps are Australian. Edit the cap table if yours differ."
+              hint="The default caps are Australian. Edit them if yours differ."
               isOn={venue.hasOptedIntoCaps}
               onChange={(hasOptedIntoCaps) => saveSettings.run({ hasOptedIntoCaps })}
             />
@@ -93,9 +93,9 @@ export function RoutingReport({ venue, mix, savings, onOpenPayments }: RoutingRe
         />
         <ListCard>
           <ListRow
-            icon="rule"
-            title="Cap table"
-            subtitle="Check or edit the caps used here"
+            icon="percent"
+            title="Edit the caps"
+            subtitle="The table behind this estimate"
             onPress={() => navigation.navigate('CapTable')}
           />
           <ListRow

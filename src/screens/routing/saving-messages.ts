@@ -71,6 +71,7 @@ export function describeTotal({ caps, routing }: Savings): string {
   }
   if (routing.reason === null) return 'If your provider turns on least-cost routing.';
   if (routing.reason === 'NO_CARD_SALES') return 'This venue has no card sales to estimate from.';
-  if (routing.reason === 'NO_DEBIT_RATES') return 'Add your eftpos and debit rates to compare them.';
+  if (routing.reason === 'NO_DEBIT_RATES')
+    return 'Add your eftpos and debit rates to compare them.';
   return 'Your figures show nothing to gain from the caps or from routing.';
 }

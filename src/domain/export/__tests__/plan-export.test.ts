@@ -35,9 +35,12 @@ test('listNewPriceLines replaces each price with the new one', () => {
 });
 
 describe('isPlanExportOutdated', () => {
-  test.each([{}, { priceCents: 500 }, { weeklyVolume: 9 }])('is false after the edit %j', (edit) => {
-    expect(isPlanExportOutdated([{ ...SCONE, ...edit }], PLAN_LINES)).toBe(false);
-  });
+  test.each([{}, { priceCents: 500 }, { weeklyVolume: 9 }])(
+    'is false after the edit %j',
+    (edit) => {
+      expect(isPlanExportOutdated([{ ...SCONE, ...edit }], PLAN_LINES)).toBe(false);
+    },
+  );
 
   test.each([
     { priceCents: 475 },

@@ -3,7 +3,14 @@ import { formatCap, groupCapsByStatus } from '../cap-table';
 const TODAY = '2027-01-08';
 
 function buildCap(rail, effectiveFrom) {
-  return { id: rail + effectiveFrom, rail, effectiveFrom, capPct: 1, capFixedCents: null, note: '' };
+  return {
+    id: rail + effectiveFrom,
+    rail,
+    effectiveFrom,
+    capPct: 1,
+    capFixedCents: null,
+    note: '',
+  };
 }
 
 test('puts the latest started cap of a rail in effect, in any row order', () => {

@@ -74,7 +74,10 @@ describe('a venue without cash sales', () => {
 
   test('routes from eftpos when its fixed fee makes it the dearer', () => {
     // eftpos: 0.50% + 20c ÷ $20 = 1.50%; $24,000 × 90% × (1.50% − 0.80%) = $151.20
-    const rails = [buildRail('EFTPOS', 20, 0.5, { fixedFeeCents: 20 }), ...CARD_ONLY_RAILS.slice(1)];
+    const rails = [
+      buildRail('EFTPOS', 20, 0.5, { fixedFeeCents: 20 }),
+      ...CARD_ONLY_RAILS.slice(1),
+    ];
 
     expect(estimate({ rails }).routing).toMatchObject({
       yearlyCents: 15_120,

@@ -27,7 +27,7 @@ async function openRouting({ details, mix, settings, seed } = {}) {
 async function openCapTable(capRates) {
   const seed = capRates && ((transaction) => saveCapRates(transaction, capRates));
   const app = await openRouting({ seed });
-  await pressButton(/Cap table/);
+  await pressButton(/Edit the caps/);
   return { ...app, loadCaps: () => app.database.runTransaction(listCapRates) };
 }
 
