@@ -2,6 +2,7 @@ import type { StatementDraft } from '@/domain/statement/statement';
 
 const benchmark = { ratePct: 0.99, source: 'Published small business rate' };
 
+/** September has totals only, October has fees and sales by rail, November has fees by rail. */
 export const CAFE_STATEMENTS: StatementDraft[] = [
   {
     periodStart: '2026-09-01',
@@ -18,7 +19,12 @@ export const CAFE_STATEMENTS: StatementDraft[] = [
     turnoverCents: 15_460_000,
     totalFeesCents: 208_710,
     transactionCount: 8390,
-    rails: [],
+    rails: [
+      { kind: 'EFTPOS', feesCents: 18_240, salesCents: 3_040_000 },
+      { kind: 'DEBIT', feesCents: 90_424, salesCents: 7_120_000 },
+      { kind: 'CREDIT', feesCents: 75_143, salesCents: 4_610_000 },
+      { kind: 'AMEX', feesCents: 13_110, salesCents: 690_000 },
+    ],
     benchmark,
   },
   {

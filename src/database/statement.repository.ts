@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/collection';
 import type { Statement, StatementDraft, StatementRail } from '@/domain/statement/statement';
 import type { Transaction } from './database';
 import { insertRows } from './rows';
@@ -26,13 +27,37 @@ export async function listStatements(
      WHERE venue_id = ? ORDER BY statement_rails.rowid`,
     [venueId],
   );
+  const railRowsByStatementId = groupBy(railRows, (row) => row.statementId);
   return rows.map(({ benchmarkRatePct: ratePct, benchmarkSource: source, ...row }) => ({
     ...row,
     benchmark: ratePct !== null && source !== null ? { ratePct, source } : null,
-    rails: railRows
-      .filter((rail) => rail.statementId === row.id)
-      .map(({ kind, feesCents, salesCents }) => ({ kind, feesCents, salesCents })),
+    rails: (railRowsByStatementId.get(row.id) ?? []).map(({ kind, feesCents, salesCents }) => ({
+      kind,
+      feesCents,
+      salesCents,
+    })),
   }));
+}
+
+function listColumnValues(statement: StatementDraft) {
+  return [
+    statement.periodStart,
+    statement.periodEnd,
+    statement.turnoverCents,
+    statement.totalFeesCents,
+    statement.transactionCount,
+    statement.benchmark?.ratePct ?? null,
+    statement.benchmark?.source ?? null,
+  ];
+}
+
+function insertRails(transaction: Transaction, statementId: string, rails: StatementRail[]) {
+  return insertRows(
+    transaction,
+    'statement_rails',
+    ['statement_id', 'kind', 'fees_cents', 'sales_cents'],
+    rails.map((rail) => [statementId, rail.kind, rail.feesCents, rail.salesCents]),
+  );
 }
 
 /** Returns the id of the new statement. */
@@ -43,26 +68,30 @@ export async function insertStatement(
 ) {
   const statementId = transaction.generateId();
   await transaction.execute(
-    `INSERT INTO statements (id, venue_id, period_start, period_end, turnover_cents,
-       total_fees_cents, transaction_count, benchmark_rate_pct, benchmark_source)
+    `INSERT INTO statements (period_start, period_end, turnover_cents, total_fees_cents,
+       transaction_count, benchmark_rate_pct, benchmark_source, venue_id, id)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      statementId,
-      venueId,
-      statement.periodStart,
-      statement.periodEnd,
-      statement.turnoverCents,
-      statement.totalFeesCents,
-      statement.transactionCount,
-      statement.benchmark?.ratePct ?? null,
-      statement.benchmark?.source ?? null,
-    ],
+    [...listColumnValues(statement), venueId, statementId],
   );
-  await insertRows(
-    transaction,
-    'statement_rails',
-    ['statement_id', 'kind', 'fees_cents', 'sales_cents'],
-    statement.rails.map((rail) => [statementId, rail.kind, rail.feesCents, rail.salesCents]),
-  );
+  await insertRails(transaction, statementId, statement.rails);
   return statementId;
+}
+
+export async function updateStatement(
+  transaction: Transaction,
+  statementId: string,
+  statement: StatementDraft,
+) {
+  await transaction.execute(
+    `UPDATE statements SET period_start = ?, period_end = ?, turnover_cents = ?,
+       total_fees_cents = ?, transaction_count = ?, benchmark_rate_pct = ?, benchmark_source = ?
+     WHERE id = ?`,
+    [...listColumnValues(statement), statementId],
+  );
+  await transaction.execute('DELETE FROM statement_rails WHERE statement_id = ?', [statementId]);
+  await insertRails(transaction, statementId, statement.rails);
+}
+
+export function deleteStatement(transaction: Transaction, statementId: string) {
+  return transaction.execute('DELETE FROM statements WHERE id = ?', [statementId]);
 }

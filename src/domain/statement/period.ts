@@ -45,6 +45,13 @@ export function formatPeriod({ periodStart, periodEnd }: Period): string {
   return `${startLabel}${startYear} – ${formatDate(periodEnd)}`;
 }
 
+/** `Nov 2026` when `period` covers whole months, otherwise `16 Nov 2026`: a label for an axis. */
+export function formatPeriodEnd({ periodStart, periodEnd }: Period): string {
+  const end = parseISO(periodEnd);
+  const isWholeMonths = coversWholeMonths(parseISO(periodStart), end);
+  return isWholeMonths ? format(end, 'MMM yyyy') : formatDate(periodEnd);
+}
+
 /** Returns the calendar month before the one that holds `today`. */
 export function getPreviousMonthPeriod(today: IsoDate): Period {
   const date = subMonths(parseISO(today), 1);

@@ -3,14 +3,16 @@ import { roundToDecimals } from '../percent';
 import { calculatePeriodMonths, MONTHS_PER_YEAR } from './period';
 import type { Benchmark, StatementDraft } from './statement';
 
+/** `AT` is a difference that rounds to 0.00 points. */
+export type RateComparison = 'ABOVE' | 'AT' | 'BELOW';
+
 export interface BenchmarkGap {
   benchmark: Benchmark;
   /** The effective rate minus the benchmark, in percentage points. */
   gapPoints: number;
   /** Negative below the benchmark. */
   yearlyValueCents: number;
-  /** `AT` when `gapPoints` rounds to 0.00. */
-  comparison: 'ABOVE' | 'AT' | 'BELOW';
+  comparison: RateComparison;
 }
 
 /** Amounts are not rounded to the cent. */
@@ -34,7 +36,7 @@ export function calculateEffectiveRatePct(
   return (totals.totalFeesCents * 100) / totals.turnoverCents;
 }
 
-function compareGap(gapPoints: number): BenchmarkGap['comparison'] {
+export function classifyGap(gapPoints: number): RateComparison {
   if (roundToDecimals(gapPoints, 2) === 0) return 'AT';
   return gapPoints > 0 ? 'ABOVE' : 'BELOW';
 }
@@ -49,7 +51,7 @@ function calculateGap(
     benchmark,
     gapPoints,
     yearlyValueCents: (gapPoints / 100) * yearlyTurnoverCents,
-    comparison: compareGap(gapPoints),
+    comparison: classifyGap(gapPoints),
   };
 }
 
@@ -67,6 +69,30 @@ export function summarizeStatement(statement: StatementDraft): StatementSummary 
     yearlyFeesCents: (totalFeesCents * MONTHS_PER_YEAR) / periodMonths,
     otherFeesCents: totalFeesCents - sumBy(rails, (rail) => rail.feesCents ?? 0),
     gap: benchmark && calculateGap(effectiveRatePct, benchmark, yearlyTurnoverCents),
+  };
+}
+
+/** The results that the figures typed so far allow. */
+export interface PartialSummary {
+  effectiveRatePct: number;
+  costPerTransactionCents: number | null;
+  gapPoints: number | null;
+}
+
+/** Returns null until the turnover and the fees give a rate from 0 to 100%. */
+export function summarizePartialStatement(
+  figures: Record<
+    'turnoverCents' | 'totalFeesCents' | 'transactionCount' | 'benchmarkRatePct',
+    number | null
+  >,
+): PartialSummary | null {
+  const { turnoverCents, totalFeesCents, transactionCount, benchmarkRatePct } = figures;
+  if (!turnoverCents || totalFeesCents === null || totalFeesCents > turnoverCents) return null;
+  const effectiveRatePct = calculateEffectiveRatePct({ totalFeesCents, turnoverCents });
+  return {
+    effectiveRatePct,
+    costPerTransactionCents: transactionCount ? totalFeesCents / transactionCount : null,
+    gapPoints: benchmarkRatePct === null ? null : effectiveRatePct - benchmarkRatePct,
   };
 }
 
