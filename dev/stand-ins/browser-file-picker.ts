@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FilePickerService } from '@/services/file-picker.service';
+import { getPreviewSetting } from '../preview-settings';
 
 export const browserFilePickerService: FilePickerService = {
   async pickFile() {
@@ -9,7 +10,10 @@ export const browserFilePickerService: FilePickerService = {
     return {
       name: file.name,
       sizeBytes: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      async readBytes() {
+        if (getPreviewSetting('fault') === 'file-stall') return new Promise(() => undefined);
+        return new Uint8Array(await file.arrayBuffer());
+      },
     };
   },
 };
