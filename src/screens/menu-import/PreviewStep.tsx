@@ -38,7 +38,7 @@ export function PreviewStep({ result, currency, onBack, onContinue }: PreviewSte
           </Notice>
         )}
         {hasItems && skippedRows.length > 0 ? (
-          <ChipGroup
+          <ChipGroup<typeof filter>
             label="Rows to show"
             options={[
               { value: 'FIRST', label: firstRowsLabel },
