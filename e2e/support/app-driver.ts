@@ -48,9 +48,12 @@ export class AppDriver {
     await expect(this.findText(text)).toBeVisible();
   }
 
-  /** Scrolls until `text` is at the top of its list. */
+  /** Scrolls until `text` is near the top of its list. */
   async scrollTo(text: Name) {
-    await this.findText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await this.findText(text).evaluate((element) => {
+      element.style.scrollMarginTop = '56px';
+      element.scrollIntoView({ block: 'start' });
+    });
   }
 
   /** Records the current screen: as light and dark screenshots, or as an accessibility check. */

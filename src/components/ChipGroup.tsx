@@ -44,7 +44,9 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>) {
             style={{
               minHeight: '$buttonSmall',
               justifyContent: 'center',
-              paddingHorizontal: '$lg',
+              paddingHorizontal: '$md',
+              minWidth: '$touch',
+              alignItems: 'center',
               borderRadius: '$pill',
               backgroundColor: isSelected ? '$primary' : idleColor,
             }}

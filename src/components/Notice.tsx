@@ -22,22 +22,24 @@ export function Notice({ tone = 'accent', icon = 'info', title, children, action
   const isActionInline = (action?.label.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
   const button = action ? <Button {...action} variant="surface" size="small" /> : null;
   return (
-    <XStack
-      backgroundColor={`$${tone}Tint`}
-      borderRadius="$block"
-      padding="$md"
-      gap="$md"
-      alignItems={action && isActionInline ? 'center' : 'flex-start'}
-    >
-      <Icon name={icon} color={`$${tone}`} />
-      <YStack flex={1} gap="$sm" alignItems="flex-start" alignSelf="center">
-        <Text variant="hint" color="$text">
-          {title ? <Strong>{title} </Strong> : null}
-          {children}
-        </Text>
-        {isActionInline ? null : button}
-      </YStack>
-      {isActionInline ? button : null}
-    </XStack>
+    <YStack backgroundColor="$surface" borderRadius="$block">
+      <XStack
+        backgroundColor={`$${tone}Tint`}
+        borderRadius="$block"
+        padding="$md"
+        gap="$md"
+        alignItems={action && isActionInline ? 'center' : 'flex-start'}
+      >
+        <Icon name={icon} color={`$${tone}`} />
+        <YStack flex={1} gap="$sm" alignItems="flex-start" alignSelf="center">
+          <Text variant="hint" color="$text">
+            {title ? <Strong>{title} </Strong> : null}
+            {children}
+          </Text>
+          {isActionInline ? null : button}
+        </YStack>
+        {isActionInline ? button : null}
+      </XStack>
+    </YStack>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { hideErrorToast, showToast } from '@/stores/toast.store';
+import { hideStatusToast, showToast } from '@/stores/toast.store';
 
 export interface ActionOptions<Input, Result> {
   /** Shown in a toast when the task rejects. */
@@ -27,7 +27,7 @@ export function useAction<Input = void, Result = void>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    hideErrorToast();
+    hideStatusToast();
     try {
       const result = await task(input);
       onSuccess?.(result, input);

@@ -22,8 +22,9 @@ export function hideToast() {
   useToastStore.setState({ toast: null });
 }
 
-export function hideErrorToast() {
-  if (useToastStore.getState().toast?.isError) hideToast();
+/** Hides a toast that a new action makes outdated. One that offers an undo stays. */
+export function hideStatusToast() {
+  if (!useToastStore.getState().toast?.action) hideToast();
 }
 
 /** Returns the function that removes the host again. */

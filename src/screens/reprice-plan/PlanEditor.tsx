@@ -25,6 +25,7 @@ import { SuggestionNotice } from './SuggestionNotice';
 import { usePlan, type PlanSources } from './usePlan';
 
 export const PLAN_TITLE = 'Reprice plan';
+const FIRST_RISE_TEXT = 'The plan expects prices from before any rise for card costs.';
 
 interface PlanEditorProps {
   sources: PlanSources;
@@ -47,7 +48,7 @@ export function PlanEditor({ sources, savedPlanCount, isSecondRise }: PlanEditor
     {
       errorMessage: 'The plan could not be saved. Your choices are still here.',
       onSuccess: (planId) => {
-        showToast({ message: 'Plan saved. Your menu’s prices have not changed.' });
+        showToast({ message: 'Plan saved.' });
         leaveWithoutAsking(() => navigation.replace('SavedPlan', { menuId, planId }));
       },
     },
@@ -91,7 +92,7 @@ export function PlanEditor({ sources, savedPlanCount, isSecondRise }: PlanEditor
         <CostOptions plan={plan} />
         <SectionHeader
           title="New prices"
-          hint={`Tap one to hold or change it. Prices ${describeTaxBasis(venue)}.`}
+          hint={`Prices ${describeTaxBasis(venue)}. ${isSecondRise ? '' : `${FIRST_RISE_TEXT} `}Tap one to hold or change it.`}
           accessory={
             <Button
               label="Hold or reset"

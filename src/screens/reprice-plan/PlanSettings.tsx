@@ -39,11 +39,7 @@ export function PlanSettings({ plan, isSecondRise }: { plan: Plan; isSecondRise:
             <Notice tone="warning" icon="warning" title="This is a second rise.">
               This menu was already repriced for card costs.
             </Notice>
-          ) : (
-            <Notice tone="textMuted">
-              This plan expects prices from before any rise for card costs.
-            </Notice>
-          )}
+          ) : null}
           <Card paddingVertical="$xxs">
             <SwitchRow
               label="Balance prices"

@@ -6,10 +6,13 @@ import { followPlan } from '@/stores/plan.store';
 import { formatCoverage } from '../plan-parts/plan-text';
 import type { Plan } from './usePlan';
 
-function describeEffect(effect: SuggestionEffect, weeklyCost: string): string {
-  if (effect.kind === 'REBALANCED') return `, and other prices make up ${weeklyCost} a week.`;
-  if (effect.kind === 'NO_TARGET') return ` for ${weeklyCost} a week.`;
-  return ` for ${weeklyCost} a week, and the plan covers ${formatCoverage(effect.coveragePct)}.`;
+function describeEffect(effect: SuggestionEffect, instruction: string, weeklyCost: string): string {
+  if (effect.kind === 'REBALANCED') {
+    return `${instruction}, and other prices make up ${weeklyCost} a week.`;
+  }
+  const cost = `${instruction} and give up ${weeklyCost} a week`;
+  if (effect.kind === 'NO_TARGET') return `${cost}.`;
+  return `${cost}, leaving ${formatCoverage(effect.coveragePct)} covered.`;
 }
 
 /** A line's suggestion, or the way to undo it once it is accepted. */
@@ -50,8 +53,11 @@ export function SuggestionNotice({ plan, lineIndex }: { plan: Plan; lineIndex: n
         plan.acceptSuggestion(line, priceCents),
       )}
     >
-      {isHold ? 'Hold it' : `Lower it to ${point}`}
-      {describeEffect(plan.predictEffect(lineIndex, priceCents), weeklyCost)}
+      {describeEffect(
+        plan.predictEffect(lineIndex, priceCents),
+        isHold ? 'Hold it' : `Lower it to ${point}`,
+        weeklyCost,
+      )}
     </Notice>
   );
 }
