@@ -87,13 +87,14 @@ describe('openDatabase', () => {
     expect(connection.exportBytes()).toEqual(expectedBytes);
   });
 
-  test('leaves a damaged database untouched', async () => {
+  test('starts no transaction on a damaged database', async () => {
     const connection = await createFakeSqlConnection(new Uint8Array(4096).fill(7));
+    const executeScript = jest.spyOn(connection, 'executeScript');
 
     await expect(openDatabase(connection, fakeDatabaseDependencies)).rejects.toThrow(
       'not a database',
     );
 
-    expect(connection.exportBytes()).toEqual(new Uint8Array(4096).fill(7));
+    expect(executeScript.mock.calls).toEqual([['PRAGMA foreign_keys = ON']]);
   });
 });
