@@ -1,4 +1,6 @@
+import { parsePriceCandidates } from '@/domain/capture/parser/parse-price-candidates';
 import type { PriceCandidate } from '@/domain/capture/price-candidate';
+import { textRecognitionModule } from '../../modules/text-recognition';
 
 export interface TextRecognitionService {
   /** Rejects when recognition is unavailable or fails. */
@@ -6,5 +8,8 @@ export interface TextRecognitionService {
 }
 
 export const nativeTextRecognitionService: TextRecognitionService = {
-  recognizePrices: () => Promise.reject(new Error('The TextRecognition module is not linked')),
+  async recognizePrices(uri) {
+    if (!textRecognitionModule) throw new Error('The TextRecognition module is not linked');
+    return parsePriceCandidates(await textRecognitionModule.recognizeLines(uri));
+  },
 };
