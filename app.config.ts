@@ -5,6 +5,9 @@ import { version } from './package.json';
 const APPLICATION_ID = 'app.tillmark';
 const PRIMARY_COLOR = '#0F6E66';
 
+/** Off by default: signing fails unless Apple has granted the team the entitlement. */
+const isPolishEnabled = process.env.TILLMARK_POLISH === '1';
+
 const config: ExpoConfig = {
   name: 'Tillmark',
   slug: 'tillmark',
@@ -16,6 +19,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APPLICATION_ID,
+    // The storage permissions stay, because expo-image-picker asks for them before Android 13.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -36,6 +41,9 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    './plugins/with-ml-kit-uploader-removed.ts',
+    './plugins/with-offline-release.ts',
+    ['./plugins/with-polish-entitlement.ts', { isEnabled: isPolishEnabled }],
   ],
 };
 
