@@ -22,9 +22,9 @@ async function sendToPolish(app: AppDriver) {
 test('editing a brief', async ({ app }) => {
   await openCafeBrief(app);
   await app.capture('brief');
-  await app.scrollTo('Your letter');
+  await app.scrollTo('Kind regards');
   await app.capture('brief-letter');
-  await app.press('Edit letter');
+  await app.page.getByText('Kind regards').click();
   await app.capture('brief-editor');
   await app.setFault('database-write');
   await app.page.getByLabel('Letter text').press('Control+End');
@@ -114,7 +114,7 @@ test('a brief with long names and large amounts @extreme', async ({ app }) => {
   await app.launchWithSamples('extreme');
   await openBrief(app, /The Grand Esplanade/);
   await app.capture('brief-extreme');
-  await app.scrollTo('Your letter');
+  await app.scrollTo('Kind regards');
   await app.capture('brief-letter-extreme');
   await app.press('Polish');
   await app.capture('brief-polish-consent-extreme');

@@ -4,9 +4,9 @@ import { formatDate, type IsoDate } from '../date';
 import { buildFileName } from '../export/file-name';
 import { getPdfPage, renderHtmlDocument } from '../export/pdf-page';
 import type { VenueDetails } from '../venue';
+import { splitParagraphs, type ParagraphLine } from './paragraphs';
 
 const SUBJECT = 'Review of card fees';
-const BULLET_PATTERN = /^\s*[•*-]\s+/;
 
 const LETTER_CSS = `
 body { line-height: 1.5; }
@@ -25,13 +25,12 @@ section { margin-bottom: 11pt; break-inside: avoid; }
 p { white-space: pre-wrap; }
 .bullet { display: list-item; margin: 3pt 0 0 18pt; }`;
 
-function renderLine(line: string): string {
-  if (!BULLET_PATTERN.test(line)) return `<p>${escape(line)}</p>`;
-  return `<p class="bullet">${escape(line.replace(BULLET_PATTERN, ''))}</p>`;
+function renderLine({ text, isBullet }: ParagraphLine): string {
+  return `<p${isBullet ? ' class="bullet"' : ''}>${escape(text)}</p>`;
 }
 
-function renderParagraph(paragraph: string): string {
-  return `<section>${paragraph.split('\n').map(renderLine).join('')}</section>`;
+function renderParagraph(lines: ParagraphLine[]): string {
+  return `<section>${lines.map(renderLine).join('')}</section>`;
 }
 
 /** Lays out the plain `text` of a brief under a dated letterhead. */
@@ -41,11 +40,10 @@ export function createBriefPdf(
   today: IsoDate,
 ) {
   const page = getPdfPage(venue.currency);
-  const paragraphs = text.trim().split(/\n\s*\n/);
   const bodyHtml = [
     `<header><h1>${escape(venue.name)}</h1><time>${formatDate(today)}</time></header>`,
     `<h2>${SUBJECT}</h2>`,
-    ...paragraphs.map(renderParagraph),
+    ...splitParagraphs(text).map(renderParagraph),
   ].join('\n');
   const title = `${venue.name}: ${SUBJECT}`;
   return {

@@ -5,6 +5,7 @@ import { Card, Divider } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { getBriefText, isBriefEdited, type Brief } from '@/domain/brief/brief';
+import { LetterText } from './LetterText';
 
 interface LetterCardProps {
   brief: Brief;
@@ -59,7 +60,7 @@ export function LetterCard({ brief, onEdit, onPolish, onUndoPolish, onRewrite }:
           The letter is empty. Write your own, or start again from your figures.
         </Text>
       ) : (
-        <Text>{text}</Text>
+        <LetterText text={text} onPress={onEdit} />
       )}
       {isBriefEdited(brief) ? (
         <Button

@@ -11,7 +11,7 @@ export function OutdatedCard({ onRewrite, onKeep }: { onRewrite(): void; onKeep(
         icon="update"
         tone="warning"
         title="Your figures have changed"
-        subtitle="The letter you edited is from before the change."
+        subtitle="Your edited letter has the earlier ones"
       />
       <XStack flexWrap="wrap" justifyContent="flex-end" gap="$sm">
         <Button label="Keep my letter" variant="plain" size="small" onPress={onKeep} />

@@ -17,8 +17,8 @@ function ConsentDetails({ text, figures }: PolishRequest) {
   return (
     <>
       <Notice icon="cloud-upload" title="This goes to Apple’s Private Cloud Compute,">
-        where a language model rewords it. Only the figures and text below are sent, never your
-        photos or other data.
+        where a language model rewords it. Of your data, only the figures and text below are sent,
+        and never a photo.
       </Notice>
       <YStack gap="$sm">
         <Text role="heading" variant="label">

@@ -1,9 +1,10 @@
 import { YStack } from 'tamagui';
 
-import { ListCard } from '@/components/Card';
+import { Card, DividedList } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
 import type { NegotiatingPosition } from '@/domain/brief/position';
 import {
   BRIEF_SECTIONS,
@@ -34,7 +35,7 @@ function useOmissions({ venue, statement }: NegotiatingPosition) {
     NO_FEES: { message: 'Left out: your latest statement has no fees', onPress: openStatement },
     NO_BENCHMARK: { message: 'Needs a benchmark on your latest statement', onPress: openStatement },
     NOT_ABOVE_BENCHMARK: {
-      message: 'Left out: you pay no more than the benchmark. Try a lower one.',
+      message: 'Left out: it needs a benchmark below your rate',
       onPress: openStatement,
     },
     NO_PAYMENT_MIX: { message: 'Needs your payment mix', onPress: openPayments },
@@ -92,5 +93,12 @@ export function SectionList({ position, selectedSections, onToggle }: SectionLis
     );
   }
 
-  return <ListCard>{BRIEF_SECTIONS.map(renderSection)}</ListCard>;
+  return (
+    <Card gap="$none" paddingBottom="$xs">
+      <Text role="heading" variant="header">
+        What to tell your provider
+      </Text>
+      <DividedList>{BRIEF_SECTIONS.map(renderSection)}</DividedList>
+    </Card>
+  );
 }

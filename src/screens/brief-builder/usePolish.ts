@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { listFigures } from '@/domain/brief/figures';
 import { PolishError, validatePolishResponse, type PolishFailure } from '@/domain/brief/polish';
@@ -56,7 +57,7 @@ export function usePolish(text: string, onPolished: (polishedText: string) => vo
       if (awaitedRequestRef.current !== request) return;
       onPolished(validatePolishResponse(request.text, response));
       haptics.playConfirmation();
-      showToast({ message: 'Letter polished.' });
+      AccessibilityInfo.announceForAccessibility('Letter polished.');
     } catch (error) {
       if (awaitedRequestRef.current !== request) return;
       showToast({ message: describeFailure(error), isError: true });

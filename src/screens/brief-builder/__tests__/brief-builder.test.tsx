@@ -35,7 +35,7 @@ describe('sections', () => {
 
     await pressControl('switch', 'Effective rate');
 
-    expect(screen.getByText(GENERATED_LETTER)).not.toHaveTextContent(/an effective rate of/);
+    expect(screen.queryByText(/an effective rate of/)).toBeNull();
   });
 
   test('keep the edits when their replacement is declined', async () => {
@@ -54,7 +54,8 @@ describe('sections', () => {
 
     await pressButton('Rewrite letter');
 
-    expect(screen.getByText(GENERATED_LETTER)).not.toHaveTextContent(/Could you please/);
+    expect(screen.getByText(GENERATED_LETTER)).toBeOnTheScreen();
+    expect(screen.queryByText(/Could you please/)).toBeNull();
   });
 
   test('link to the Payments tab when they need a payment mix', async () => {
