@@ -110,6 +110,18 @@ describe('autosave', () => {
     expect(screen.getByText(TYPED_TEXT)).toBeOnTheScreen();
   });
 
+  test('shows edits that were made in a second copy of the screen', async () => {
+    await renderBrief();
+    await pressButton(/needs your provider’s margin/);
+    await pressButton(/Negotiation brief/);
+    await replaceLetter(TYPED_TEXT);
+
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(screen.getByText(TYPED_TEXT)).toBeOnTheScreen();
+  });
+
   test('reloads no query', async () => {
     const { connection } = await renderBrief();
     const previousCount = connection.statements.length;
@@ -187,6 +199,17 @@ describe('changed figures', () => {
     await pressButton('Rewrite letter');
 
     expect(screen.getByText(DOUBLED_SAVING)).toBeOnTheScreen();
+  });
+
+  test('are announced on returning from the screen that changed them', async () => {
+    await renderEditedBrief();
+    await pressButton(/needs your provider’s margin/);
+    await pressControl('switch', 'Least-cost routing is already on');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Your figures have changed')).toBeOnTheScreen();
+    expect(screen.getByText(TYPED_TEXT)).toBeOnTheScreen();
   });
 
   test('can be dismissed', async () => {
