@@ -1,7 +1,9 @@
+import { Pressable } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/Text';
 import { splitParagraphs, type ParagraphLine } from '@/domain/brief/paragraphs';
+import { space } from '@/theme/tokens';
 
 function Line({ text, isBullet }: ParagraphLine) {
   if (!isBullet) return <Text>{text}</Text>;
@@ -16,7 +18,7 @@ function Line({ text, isBullet }: ParagraphLine) {
 /** `onPress` is a touch shortcut to the Edit button, so screen readers get plain paragraphs. */
 export function LetterText({ text, onPress }: { text: string; onPress(): void }) {
   return (
-    <YStack gap="$md" onPress={() => onPress()}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()} style={{ gap: space.md }}>
       {splitParagraphs(text).map((lines, paragraphIndex) => (
         <YStack key={paragraphIndex}>
           {lines.map((line, lineIndex) => (
@@ -24,6 +26,6 @@ export function LetterText({ text, onPress }: { text: string; onPress(): void })
           ))}
         </YStack>
       ))}
-    </YStack>
+    </Pressable>
   );
 }
