@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { Brief } from '@/domain/brief/brief';
-import { hideErrorToast, showToast } from './toast.store';
+import { hideStatusToast, showToast } from './toast.store';
 
 interface BriefState {
   /** Null until the owner first changes the brief. */
@@ -27,7 +27,7 @@ export function createBriefStore(
       try {
         await writeBrief(brief);
         if (!get().hasSaveFailed) return;
-        hideErrorToast();
+        hideStatusToast();
         set({ hasSaveFailed: false });
       } catch {
         if (get().hasSaveFailed) return;
