@@ -69,7 +69,7 @@ test('a till file with skipped rows into an existing menu', async ({ app }) => {
   await app.press('Done');
   await app.press(/catalog-2027-01-08\.csv/);
   await app.capture('import-layout-sheet');
-  await app.press('Done');
+  await app.press('Apply');
   await continueToStep(app, 3);
   await app.capture('import-preview-skipped');
   await continueToStep(app, 4);

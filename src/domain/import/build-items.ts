@@ -45,17 +45,19 @@ function groupRows(rows: readonly ParsedRow[]): RowGroup[] {
 
 /** Numbers the missing and repeated labels of `variants`, so that each is distinct. */
 function numberLabels(variants: readonly VariantDraft[]): VariantDraft[] {
-  const givenLabels = new Set(variants.map(({ label }) => normalizeName(label)));
-  const countsByLabel = new Map<string, number>();
+  const takenKeys = new Set(variants.map(({ label }) => normalizeName(label)));
+  const unseenKeys = new Set(takenKeys);
+  const lastNumbersByLabel = new Map<string, number>();
   return variants.map((variant, index) => {
+    const isFirstUse = unseenKeys.delete(normalizeName(variant.label));
+    if (isFirstUse && variant.label !== '') return variant;
     const baseLabel = variant.label || `Size ${index + 1}`;
-    const key = normalizeName(baseLabel);
-    let count = countsByLabel.get(key) ?? 0;
-    const isTaken = count > 0 || (variant.label === '' && givenLabels.has(key));
-    count = isTaken ? Math.max(count, 1) + 1 : 1;
-    while (isTaken && givenLabels.has(`${key} (${count})`)) count++;
-    countsByLabel.set(key, count);
-    return { ...variant, label: isTaken ? `${baseLabel} (${count})` : baseLabel };
+    let number = lastNumbersByLabel.get(baseLabel) ?? 1;
+    let label = baseLabel;
+    while (takenKeys.has(normalizeName(label))) label = `${baseLabel} (${++number})`;
+    lastNumbersByLabel.set(baseLabel, number);
+    takenKeys.add(normalizeName(label));
+    return { ...variant, label };
   });
 }
 
@@ -67,8 +69,8 @@ function skipUnpricedRows({ rows }: RowGroup, hasPrice: boolean) {
       if (!hasPrice) row.skipReason ??= SKIP_REASONS.extraOfSkippedItem;
       return;
     }
-    const hasChild = rows[index + 1]?.prices[0]?.label;
-    const isParent = hasPrice && row.variantLabel === '' && hasChild;
+    const isFollowedByVariant = Boolean(rows[index + 1]?.variantLabel);
+    const isParent = hasPrice && row.variantLabel === '' && isFollowedByVariant;
     if (!isParent) row.skipReason ??= SKIP_REASONS.noPrice;
   });
 }

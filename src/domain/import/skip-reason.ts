@@ -9,7 +9,7 @@ function quoteValue(text: string): string {
 
 /** Why a row is not imported, in the user's words. */
 export const SKIP_REASONS = {
-  noName: 'No item name.',
+  noName: 'The name is blank.',
   noPrice: 'No price.',
   variablePrice: 'The price is variable, so it is typed in at the till.',
   extraWithoutName: 'The extra has a price but no name.',

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
 import { formatCount } from '@/domain/count';
 import type { ImportField } from '@/domain/import/header-synonyms';
 import type { ImportFile } from '@/domain/import/import-file';
@@ -78,6 +79,10 @@ export function ColumnsStep(props: ColumnsStepProps) {
             Tillmark doesn’t know this file’s headings, so it won’t guess.
           </Notice>
         ) : null}
+        <SectionHeader
+          title="Menu details"
+          accessory={<Text variant="hint">Column in your file</Text>}
+        />
         <ListCard>{IMPORT_FIELDS.filter(isUsed).map(renderField)}</ListCard>
         {unusedFields.length > 0 ? (
           <>

@@ -34,7 +34,13 @@ export function FieldRow({ field, columns, isRequired, onPress }: FieldRowProps)
       style={{ ...ROW_STYLE, gap: '$sm' }}
     >
       <YStack flex={1} gap="$xxs">
-        <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$md">
+        <XStack
+          alignItems="center"
+          justifyContent="space-between"
+          flexWrap="wrap"
+          columnGap="$md"
+          rowGap="$xs"
+        >
           <Text variant="label">{label}</Text>
           {isMapped ? <Tag label={columnLabels} /> : null}
           {!isMapped && isRequired ? <Tag label="Choose a column" tone="warning" /> : null}

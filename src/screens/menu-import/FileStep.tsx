@@ -66,7 +66,11 @@ export function FileStep({ fileName, onOpened, onContinue }: FileStepProps) {
       <ScreenBody>
         {canContinue ? (
           <ListCard>
-            <ListRow icon="description" title={fileName} subtitle="Open, with your choices kept" />
+            <ListRow
+              icon="description"
+              title={fileName}
+              subtitle="Continue with this file, or choose another"
+            />
           </ListCard>
         ) : null}
         {attempt ? <AttemptState {...attempt} /> : <FileGuide />}

@@ -52,7 +52,7 @@ export function LayoutSheet({ file, onChange, onClose }: LayoutSheetProps) {
       onClose={onClose}
       footer={
         <Button
-          label="Done"
+          label="Apply"
           isBusy={applyLayout.isRunning}
           onPress={isChanged ? applyLayout.run : onClose}
         />

@@ -8,36 +8,32 @@ import { Text } from '@/components/Text';
 import type { ParsedRow } from '@/domain/import/parse-rows';
 import { formatMoney, formatSignedMoney } from '@/domain/money';
 
-/** Returns the row's text and the one price that stands beside it, if it has just one. */
+/** Returns the row's text, and the price that stands beside it when it has just one. */
 function describeRow(row: ParsedRow, currency: string) {
   const { name, category, variantLabel, extraLabel, prices, extraPriceCents } = row;
   const extraPrice = extraPriceCents === null ? '' : formatSignedMoney(extraPriceCents, currency);
   if (prices.length === 0 && extraLabel !== '') {
-    return {
-      title: extraLabel,
-      details: [name ? `Extra for ${name}` : 'Extra'],
-      price: extraPrice,
-    };
+    return { title: extraLabel, detail: name ? `Extra for ${name}` : 'Extra', price: extraPrice };
   }
-  const hasOnePrice = prices.length === 1;
-  const sizes = hasOnePrice
-    ? [prices[0]!.label]
-    : prices.map(({ label, priceCents }) => `${label} ${formatMoney(priceCents, currency)}`.trim());
-  const [title = 'No name', ...details] = [
-    name,
-    ...(prices.length === 0 ? [variantLabel] : sizes),
-    `${extraLabel} ${extraPrice}`.trim(),
-  ].filter(Boolean);
-  const isUnnamed = name === '' && variantLabel === '';
+  const onlyPrice = prices.length === 1 ? prices[0] : undefined;
+  const sizeTexts = onlyPrice
+    ? [onlyPrice.label]
+    : prices.map(({ label, priceCents }) => `${label} ${formatMoney(priceCents, currency)}`);
+  const details = name
+    ? [...sizeTexts, `${extraLabel} ${extraPrice}`, category]
+    : ['Size of the item above', ...(onlyPrice ? [] : sizeTexts)];
   return {
-    title: isUnnamed ? 'No name' : title,
-    details: [...details, category].filter(Boolean),
-    price: hasOnePrice ? formatMoney(prices[0]!.priceCents, currency) : '',
+    title: name || variantLabel || 'Unnamed item',
+    detail: details
+      .map((text) => text.trim())
+      .filter(Boolean)
+      .join(' · '),
+    price: onlyPrice ? formatMoney(onlyPrice.priceCents, currency) : '',
   };
 }
 
 function RowEntry({ row, currency }: { row: ParsedRow; currency: string }) {
-  const { title, details, price } = describeRow(row, currency);
+  const { title, detail, price } = describeRow(row, currency);
   const isSkipped = row.skipReason !== null;
   return (
     <XStack accessible alignItems="center" gap="$md" minHeight="$row" paddingVertical="$md">
@@ -54,9 +50,9 @@ function RowEntry({ row, currency }: { row: ParsedRow; currency: string }) {
         <Text variant="label" numberOfLines={3}>
           {title}
         </Text>
-        {isSkipped || details.length > 0 ? (
+        {isSkipped || detail !== '' ? (
           <Text variant="hint" color={isSkipped ? '$danger' : undefined}>
-            {row.skipReason ?? details.join(' · ')}
+            {row.skipReason ?? detail}
           </Text>
         ) : null}
       </YStack>
