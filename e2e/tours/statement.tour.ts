@@ -104,6 +104,9 @@ test('a first statement, without a payment mix', async ({ app }) => {
   await app.press('Save statement');
   await app.expectText('Add a benchmark');
   await app.capture('statement-no-benchmark');
+  await app.press('Add a benchmark');
+  await app.capture('statement-benchmark-sheet');
+  await app.press('Close');
   await app.press(/^Use these figures/);
   await app.fill('Cash share', '10');
   await app.capture('statement-one-rate-sheet');
@@ -152,7 +155,6 @@ test('statements with large amounts @extreme', async ({ app }) => {
   await app.press('Back');
 
   const periods = [
-    ['1/6/2026', '30/6/2026', '251,000'],
     ['1/7/2026', '31/7/2026', '262,000'],
     ['1/8/2026', '31/8/2026', '219,000'],
     ['1/9/2026', '31/10/2026', '228,000'],

@@ -31,7 +31,7 @@ function listTotalChanges(venue: CurrentFigures, figures: VenueFigures): FigureC
   });
   return [
     {
-      label: 'Monthly card turnover',
+      label: 'Monthly turnover',
       before: formatWholeMoney(venue.monthlyCardTurnoverCents, currency),
       after: formatWholeMoney(figures.monthlyCardTurnoverCents, currency),
     },

@@ -14,6 +14,9 @@ import { calculateMixCardRatePct } from './mix-check';
 import type { StatementDraft } from './statement';
 import { summarizeStatement } from './statement-summary';
 
+/** Removes floating-point error, which could take a rate of exactly 10% over the limit. */
+const RATE_DECIMAL_COUNT = 9;
+
 /** What "Use these figures" writes to a venue. */
 export interface VenueFigures {
   monthlyCardTurnoverCents: number;
@@ -30,10 +33,6 @@ interface CompleteRail {
   kind: RailKind;
   feesCents: number;
   salesCents: number;
-}
-
-function exceedsMaxRate(ratePct: number): boolean {
-  return roundToDecimals(ratePct, 9) > MAX_RATE_PCT;
 }
 
 function listCompleteRails(statement: StatementDraft): CompleteRail[] {
@@ -91,8 +90,9 @@ function scaleRails(mix: PaymentMix, effectiveRatePct: number): PaymentRail[] {
 }
 
 /** A rail without a share adds no cost, so its rate is limited where another would be refused. */
-function limitUnusedRate(rail: PaymentRail): PaymentRail {
-  return rail.sharePct > 0 ? rail : { ...rail, ratePct: Math.min(rail.ratePct, MAX_RATE_PCT) };
+function normalizeRate(rail: PaymentRail): PaymentRail {
+  const ratePct = roundToDecimals(rail.ratePct, RATE_DECIMAL_COUNT);
+  return { ...rail, ratePct: rail.sharePct > 0 ? ratePct : Math.min(ratePct, MAX_RATE_PCT) };
 }
 
 /** Returns figures whose card rate is the statement's effective rate. `mix` needs a card share. */
@@ -107,7 +107,7 @@ export function deriveVenueFigures(statement: StatementDraft, mix: PaymentMix): 
     monthlyCardTurnoverCents: Math.round(summary.monthlyTurnoverCents),
     paymentMix: {
       ...mix,
-      rails: rails.map(limitUnusedRate),
+      rails: rails.map(normalizeRate),
       averageTransactionCents: Math.round(summary.averageTransactionCents),
       isEstimate: mix.isEstimate && !hasAllSales,
     },
@@ -120,13 +120,13 @@ export function findRefusal(
   figures: VenueFigures | null,
 ): Refusal | null {
   const summary = summarizeStatement(statement);
-  if (exceedsMaxRate(summary.effectiveRatePct)) {
+  if (summary.effectiveRatePct > MAX_RATE_PCT) {
     return { reason: 'EFFECTIVE_RATE', ratePct: summary.effectiveRatePct };
   }
   const averageTransactionCents = Math.round(summary.averageTransactionCents);
   if (averageTransactionCents < 1 || averageTransactionCents > MAX_PRICE_CENTS) {
     return { reason: 'AVERAGE_TRANSACTION', averageTransactionCents };
   }
-  const rail = figures?.paymentMix.rails.find(({ ratePct }) => exceedsMaxRate(ratePct));
+  const rail = figures?.paymentMix.rails.find(({ ratePct }) => ratePct > MAX_RATE_PCT);
   return rail ? { reason: 'RAIL_RATE', kind: rail.kind, ratePct: rail.ratePct } : null;
 }

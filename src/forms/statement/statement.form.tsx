@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
-import { useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
-import { View, XStack } from 'tamagui';
+import {
+  FormProvider,
+  useFormState,
+  useWatch,
+  type Control,
+  type UseFormReturn,
+} from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,7 +16,9 @@ import { getTaxName, type VenueDetails } from '@/domain/venue';
 import { useToday } from '@/hooks/useServices';
 import { FormDateField } from '../date-field';
 import { formatDateInput } from '../date-rule';
-import { FormMoneyField, FormPercentField, FormSwitchRow, FormTextField } from '../fields';
+import { FieldRow } from '../field-row';
+import { FormMoneyField, FormSwitchRow, FormTextField } from '../fields';
+import { BenchmarkFields } from './benchmark.form';
 import type { StatementFormValues } from './statement.schema';
 
 type StatementFormApi = UseFormReturn<StatementFormValues>;
@@ -45,23 +52,21 @@ function PeriodFields({ form: { control, setValue } }: { form: StatementFormApi 
           <Button label="Last month" variant="tonal" size="small" onPress={handleLastMonth} />
         }
       />
-      <Card flexDirection="row">
-        <View flex={1}>
+      <Card>
+        <FieldRow>
           <FormDateField
             control={control}
             name="periodStart"
             label="First day"
             hint="Such as 1/11/2026"
           />
-        </View>
-        <View flex={1}>
           <FormDateField
             control={control}
             name="periodEnd"
             label="Last day"
             hint="Such as 30/11/2026"
           />
-        </View>
+        </FieldRow>
       </Card>
     </>
   );
@@ -75,21 +80,20 @@ function RailFields(props: { control: Control<StatementFormValues>; currency: st
         control={props.control}
         name="hasRails"
         label="Split by card type"
-        hint="Optional. In the table of card types or schemes. Leave out any it doesn’t show."
+        hint="Optional. From the table of card types. Leave blank what it doesn’t show."
       />
       {hasRails
         ? CARD_RAIL_KINDS.map((kind, index) => (
-            <XStack key={kind} gap="$md">
+            <FieldRow key={kind}>
               {(['sales', 'fees'] as const).map((column) => (
-                <View key={column} flex={1}>
-                  <FormMoneyField
-                    {...props}
-                    name={`rails.${index}.${column}`}
-                    label={`${RAIL_FIELD_LABELS[kind]} ${column}`}
-                  />
-                </View>
+                <FormMoneyField
+                  key={column}
+                  {...props}
+                  name={`rails.${index}.${column}`}
+                  label={`${RAIL_FIELD_LABELS[kind]} ${column}`}
+                />
               ))}
-            </XStack>
+            </FieldRow>
           ))
         : null}
     </Card>
@@ -130,18 +134,9 @@ export function StatementForm({ form, venue }: { form: StatementFormApi; venue: 
       <RailFields control={control} currency={currency} />
       <SectionHeader title="Benchmark" hint="Optional. A rate to compare yours with." />
       <Card gap="$lg">
-        <FormPercentField
-          control={control}
-          name="benchmarkRate"
-          label="Benchmark rate"
-          hint="From a provider’s pricing page or a quote."
-        />
-        <FormTextField
-          control={control}
-          name="benchmarkSource"
-          label="Benchmark source"
-          hint="Who offers that rate, and where you saw it."
-        />
+        <FormProvider {...form}>
+          <BenchmarkFields />
+        </FormProvider>
       </Card>
     </>
   );

@@ -3,9 +3,10 @@ import { formatDecimalAmount, parseAmountCents } from '@/domain/money';
 import { parseDayFirstDate } from '@/domain/parse-date';
 import { CARD_RAIL_KINDS } from '@/domain/payment-mix';
 import { formatDecimalRate, parsePercent } from '@/domain/percent';
-import type { StatementDraft, StatementRail } from '@/domain/statement/statement';
+import type { Benchmark, StatementDraft, StatementRail } from '@/domain/statement/statement';
 import { formatDateInput } from '../date-rule';
 import { parseValidated } from '../rules';
+import type { BenchmarkFormValues } from './benchmark.schema';
 import type { StatementFormValues } from './statement.schema';
 
 function formatOptionalAmount(amountCents: number | null = null): string {
@@ -45,8 +46,12 @@ function toStatementRails(rails: StatementFormValues['rails']): StatementRail[] 
     .filter((rail) => rail.feesCents !== null || rail.salesCents !== null);
 }
 
+export function toBenchmark(values: BenchmarkFormValues): Benchmark | null {
+  const ratePct = parsePercent(values.benchmarkRate);
+  return ratePct === null ? null : { ratePct, source: values.benchmarkSource };
+}
+
 export function toStatementDraft(values: StatementFormValues): StatementDraft {
-  const benchmarkRatePct = parsePercent(values.benchmarkRate);
   return {
     periodStart: parseValidated(parseDayFirstDate, values.periodStart),
     periodEnd: parseValidated(parseDayFirstDate, values.periodEnd),
@@ -54,9 +59,6 @@ export function toStatementDraft(values: StatementFormValues): StatementDraft {
     totalFeesCents: parseValidated(parseAmountCents, values.totalFees),
     transactionCount: parseValidated(parseCount, values.transactionCount),
     rails: values.hasRails ? toStatementRails(values.rails) : [],
-    benchmark:
-      benchmarkRatePct === null
-        ? null
-        : { ratePct: benchmarkRatePct, source: values.benchmarkSource },
+    benchmark: toBenchmark(values),
   };
 }

@@ -5,7 +5,8 @@ import { parseAmountCents } from '@/domain/money';
 import { parseDayFirstDate } from '@/domain/parse-date';
 import { CARD_RAIL_KINDS } from '@/domain/payment-mix';
 import { dateRule } from '../date-rule';
-import { amountRule, createNameRule, createParsedRule, rateRule } from '../rules';
+import { amountRule, createParsedRule } from '../rules';
+import { benchmarkSchema } from './benchmark.schema';
 
 /** False when either text is not an amount, or the limit is 0: other rules report those. */
 function exceedsAmount(text: string, limitText: string): boolean {
@@ -82,18 +83,6 @@ export const statementSchema = object({
   rails: array(uncheckedRailSchema)
     .required()
     .when('hasRails', { is: true, then: () => railsSchema }),
-  benchmarkRate: rateRule.test(
-    'has-rate',
-    'Enter the rate, or clear its source.',
-    (text, { parent }) => text !== '' || parent.benchmarkSource === '',
-  ),
-  benchmarkSource: string()
-    .trim()
-    .defined()
-    .when('benchmarkRate', {
-      is: Boolean,
-      then: () => createNameRule('Say where this rate comes from.'),
-    }),
-});
+}).concat(benchmarkSchema);
 
 export type StatementFormValues = InferType<typeof statementSchema>;

@@ -84,7 +84,7 @@ function PreviewSheet(props: ApplyFiguresSheetProps & { figures: VenueFigures })
         <ChangeTable title="Card rates" changes={changes.rates} />
         {changes.shares.length > 0 ? (
           <ChangeTable
-            title={paymentMix.isEstimate ? 'Estimated share of all sales' : 'Share of all sales'}
+            title={paymentMix.isEstimate ? 'Likely share of all sales' : 'Share of all sales'}
             changes={changes.shares}
           />
         ) : null}

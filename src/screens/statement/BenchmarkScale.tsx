@@ -8,7 +8,7 @@ import { calculateRateScale } from '@/domain/statement/rate-charts';
 /** Puts `children` at `fraction` of its width, without letting them cross either end. */
 function PositionedRow({ fraction, children }: { fraction: number; children: ReactNode }) {
   return (
-    <XStack flexGrow={1}>
+    <XStack>
       <View flexGrow={fraction} />
       {children}
       <View flexGrow={1 - fraction} />
@@ -45,7 +45,7 @@ export function BenchmarkScale({ ratePct, benchmarkRatePct }: BenchmarkScaleProp
           backgroundColor="$resultTrack"
         >
           <View
-            flexGrow={scale.rateFraction}
+            width={`${100 * scale.rateFraction}%`}
             borderRadius="$pill"
             backgroundColor="$onResultAccent"
           />

@@ -1,41 +1,62 @@
-import { XStack, YStack } from 'tamagui';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { View, XStack } from 'tamagui';
 
 import { Block } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { FigureChange } from '@/domain/statement/figure-changes';
+import { size } from '@/theme/tokens';
 
-const LABEL_FLEX = 4;
-const VALUE_FLEX = 3;
+/** The values widen with the text size, and move under `label` when both no longer fit. */
+function TableRow({ label, children }: { label: ReactNode; children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <XStack alignItems="center" justifyContent="flex-end" flexWrap="wrap">
+      <View flexGrow={1} flexBasis={size.columnWide * fontScale}>
+        {label}
+      </View>
+      <XStack alignItems="center" width={2 * size.discLarge * fontScale} maxWidth="100%">
+        {children}
+      </XStack>
+    </XStack>
+  );
+}
 
 function ChangeRow({ label, before, after }: FigureChange) {
   return (
-    <XStack
+    <View
       accessible
       role="group"
       aria-label={`${label}: now ${before ?? 'not set'}, after ${after}`}
-      alignItems="center"
-      gap="$xs"
     >
-      <Text variant="hint" color="$text" flex={LABEL_FLEX}>
-        {label}
-      </Text>
-      <Text variant="hint" textAlign="right" flex={VALUE_FLEX}>
-        {before ?? 'Not set'}
-      </Text>
-      <Text variant="label" textAlign="right" flex={VALUE_FLEX}>
-        {after}
-      </Text>
-    </XStack>
+      <TableRow
+        label={
+          <Text variant="hint" color="$text">
+            {label}
+          </Text>
+        }
+      >
+        <Text variant="hint" textAlign="right" flex={1}>
+          {before ?? 'Not set'}
+        </Text>
+        <Text variant="hint" weight="bold" color="$text" textAlign="right" flex={1}>
+          {after}
+        </Text>
+      </TableRow>
+    </View>
   );
 }
 
 export function ChangeTable({ title, changes }: { title: string; changes: FigureChange[] }) {
   return (
     <Block>
-      <XStack alignItems="center" gap="$xs">
-        <Text role="heading" variant="hint" weight="bold" color="$text" flex={LABEL_FLEX}>
-          {title}
-        </Text>
+      <TableRow
+        label={
+          <Text role="heading" variant="hint" weight="bold" color="$text">
+            {title}
+          </Text>
+        }
+      >
         {['Now', 'After'].map((heading) => (
           <Text
             key={heading}
@@ -43,17 +64,15 @@ export function ChangeTable({ title, changes }: { title: string; changes: Figure
             variant="tag"
             color="$textMuted"
             textAlign="right"
-            flex={VALUE_FLEX}
+            flex={1}
           >
             {heading}
           </Text>
         ))}
-      </XStack>
-      <YStack gap="$sm">
-        {changes.map((change) => (
-          <ChangeRow key={change.label} {...change} />
-        ))}
-      </YStack>
+      </TableRow>
+      {changes.map((change) => (
+        <ChangeRow key={change.label} {...change} />
+      ))}
     </Block>
   );
 }

@@ -13,6 +13,11 @@ import {
 } from '@/domain/statement/statement-summary';
 import { BenchmarkScale } from './BenchmarkScale';
 
+/** A period that spans two years needs two lines; this keeps each date on one of them. */
+function breakAfterStartYear(periodLabel: string): string {
+  return periodLabel.replace(/(\d{4} –) /, '$1\n');
+}
+
 function GapSentence({ gap, currency }: { gap: BenchmarkGap; currency: string }) {
   if (gap.comparison === 'AT') {
     return (
@@ -52,7 +57,7 @@ export function EffectiveRateCard(props: EffectiveRateCardProps) {
       labelAccessory={
         <View maxWidth="50%">
           <ResultLink
-            label={periodLabel}
+            label={breakAfterStartYear(periodLabel)}
             accessibilityLabel={`${periodLabel}, choose statement`}
             icon="expand-more"
             onPress={onChooseStatement}

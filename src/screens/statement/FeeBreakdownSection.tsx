@@ -28,7 +28,8 @@ function createBars({ rails, otherFeesCents, isEstimate }: FeeBreakdown, currenc
 }
 
 function describeBreakdown({ rails, otherFeesCents, isEstimate }: FeeBreakdown): string {
-  if (isEstimate) return 'Estimated from your payment mix, as no card type has its fees entered.';
+  if (isEstimate)
+    return 'Based on your payment mix. Add the statement’s fees by card type for the real split.';
   const hasRates = rails.some((rail) => rail.ratePct !== null);
   return [
     hasRates ? 'Each rate is on that card type’s own sales.' : [],

@@ -13,10 +13,9 @@ import { classifyGap, formatSignedPoints } from '@/domain/statement/statement-su
 import { useColorResolver } from '@/theme/colors';
 import { size, space } from '@/theme/tokens';
 
-/** How many labels fit side by side on a 360-point screen, at the default and at larger text. */
-const MAX_POINT_COUNT = 6;
-const MAX_POINT_COUNT_AT_LARGE_TEXT = 3;
-const LARGE_FONT_SCALE = 1.2;
+/** How many labels fit side by side on a 360-point screen at the default text size. */
+const MAX_POINT_COUNT = 5;
+const MIN_POINT_COUNT = 2;
 
 const PLOT_HEIGHT = 112;
 const PLOT_PADDING = space.md;
@@ -112,8 +111,8 @@ interface RateTrendSectionProps {
 }
 
 export function RateTrendSection({ statements, selectedStatement }: RateTrendSectionProps) {
-  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-  const maxPointCount = isLargeText ? MAX_POINT_COUNT_AT_LARGE_TEXT : MAX_POINT_COUNT;
+  const { fontScale } = useWindowDimensions();
+  const maxPointCount = Math.max(MIN_POINT_COUNT, Math.round(MAX_POINT_COUNT / fontScale));
   const trend = calculateRateTrend(statements, selectedStatement, maxPointCount);
   const { id: selectedId, benchmark } = selectedStatement;
   return (

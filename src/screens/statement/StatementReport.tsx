@@ -9,6 +9,7 @@ import { summarizeStatement } from '@/domain/statement/statement-summary';
 import type { Venue } from '@/domain/venue';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { ApplyFiguresSheet } from './ApplyFiguresSheet';
+import { BenchmarkSheet } from './BenchmarkSheet';
 import { EffectiveRateCard } from './EffectiveRateCard';
 import { FeeBreakdownSection } from './FeeBreakdownSection';
 import { MixCheckSection } from './MixCheckSection';
@@ -26,7 +27,7 @@ interface StatementReportProps {
 export function StatementReport({ venue, statements, statement }: StatementReportProps) {
   const { id: venueId, currency } = venue;
   const navigation = useRootNavigation();
-  const [openSheet, setOpenSheet] = useState<'picker' | 'figures' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'picker' | 'benchmark' | 'figures' | null>(null);
   const summary = summarizeStatement(statement);
   const closeSheet = () => setOpenSheet(null);
 
@@ -44,7 +45,7 @@ export function StatementReport({ venue, statements, statement }: StatementRepor
         summary={summary}
         currency={currency}
         onChooseStatement={() => setOpenSheet('picker')}
-        onAddBenchmark={handleEdit}
+        onAddBenchmark={() => setOpenSheet('benchmark')}
       />
       <StatementStatistics summary={summary} currency={currency} />
       <FeeBreakdownSection venue={venue} statement={statement} onEdit={handleEdit} />
@@ -87,6 +88,9 @@ export function StatementReport({ venue, statements, statement }: StatementRepor
           onAdd={() => openEntry()}
           onClose={closeSheet}
         />
+      ) : null}
+      {openSheet === 'benchmark' ? (
+        <BenchmarkSheet statement={statement} onClose={closeSheet} />
       ) : null}
       {openSheet === 'figures' ? (
         <ApplyFiguresSheet

@@ -1,4 +1,4 @@
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/Card';
 import { Statistic } from '@/components/Statistic';
@@ -24,14 +24,16 @@ export function StatementStatistics(props: { summary: StatementSummary; currency
           />
         </Card>
       </XStack>
-      <Card gap="$xxs">
-        <Statistic
-          label="Fees in a year at this rate"
-          value={formatWholeMoney(summary.yearlyFeesCents, currency)}
-        />
-        <Text variant="hint">
-          On {formatWholeMoney(summary.yearlyTurnoverCents, currency)} of card sales
-        </Text>
+      <Card>
+        <XStack accessible alignItems="center" flexWrap="wrap" columnGap="$md">
+          <YStack flexGrow={1} flexShrink={1} gap="$xxs">
+            <Text variant="label">Fees in a year at this rate</Text>
+            <Text variant="hint">
+              On {formatWholeMoney(summary.yearlyTurnoverCents, currency)} of card sales
+            </Text>
+          </YStack>
+          <Text variant="statistic">{formatWholeMoney(summary.yearlyFeesCents, currency)}</Text>
+        </XStack>
       </Card>
     </>
   );

@@ -13,7 +13,7 @@ function listChanges(statement, paymentMix) {
 
 test('compares the turnover, average sale, card rate and uplift', () => {
   expect(listChanges(SEPTEMBER, CAFE_PAYMENT_MIX).totals).toEqual([
-    { label: 'Monthly card turnover', before: '$157,800', after: '$149,200' },
+    { label: 'Monthly turnover', before: '$157,800', after: '$149,200' },
     { label: 'Average sale', before: '$18.50', after: '$18.40' },
     { label: 'Fees, of card sales', before: '1.25%', after: '1.42%' },
     { label: 'Price rise needed', before: '+1.15%', after: '+1.31%' },
@@ -47,5 +47,5 @@ test('has only the turnover to compare with for a venue without a mix', () => {
 
   const knownChanges = [...totals, ...rates, ...shares].filter(({ before }) => before !== null);
 
-  expect(knownChanges.map((change) => change.label)).toEqual(['Monthly card turnover']);
+  expect(knownChanges.map((change) => change.label)).toEqual(['Monthly turnover']);
 });

@@ -41,6 +41,12 @@ async function fillNewStatement() {
   await fillField('Number of sales', '2500');
 }
 
+async function fillBenchmarkSheet() {
+  await pressButton('Add a benchmark');
+  await fillField('Benchmark rate', '1.2');
+  await fillField('Benchmark source', 'Quote');
+}
+
 async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
@@ -83,12 +89,25 @@ describe('the Statement tab', () => {
     await expectText(expectedText);
   });
 
-  it('links to the form when there is no benchmark', async () => {
+  it('shows the gap once a missing benchmark is added', async () => {
     await renderStatement({});
+    await fillBenchmarkSheet();
 
-    await pressButton('Add a benchmark');
+    await pressButton('Save benchmark');
 
-    expect(await screen.findByLabelText('Benchmark rate')).toHaveDisplayValue('');
+    await expectText('+0.30 points');
+  });
+
+  it('keeps a typed benchmark when its write fails partway', async () => {
+    const { connection, loadStatements } = await renderStatement({});
+    await fillBenchmarkSheet();
+    connection.failNextWrite(/DELETE FROM statement_rails/);
+
+    await pressButton('Save benchmark');
+
+    await expectText(/could not be saved/);
+    expect(screen.getByLabelText('Benchmark rate')).toHaveDisplayValue('1.2');
+    expect(await loadStatements()).toMatchObject([{ benchmark: null }]);
   });
 
   it('shows a card type’s own rate where its sales are known', async () => {
@@ -294,6 +313,18 @@ describe('Use these figures', () => {
       monthlyCardTurnoverCents: 5_000_000,
       paymentMix: { averageTransactionCents: 2000 },
     });
+  });
+
+  it('updates a Payments tab that is already open', async () => {
+    await renderStatement({});
+    await pressControl('tab', 'Payments');
+    await pressControl('tab', 'Statement');
+    await pressButton(/^Use these figures/);
+    await pressButton('Update my figures');
+
+    await pressControl('tab', 'Payments');
+
+    expect(await screen.findByLabelText('Average sale')).toHaveDisplayValue('20.00');
   });
 
   it('changes nothing when the write fails partway', async () => {
