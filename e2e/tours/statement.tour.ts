@@ -50,6 +50,7 @@ test('the sample café’s statements', async ({ app }) => {
   await app.setFault('');
   await app.press('Update my figures');
   await app.expectText('Your rates match this statement.');
+  await app.scrollTo('Against your payment mix');
   await app.capture('statement-mix-matches');
 });
 
@@ -155,6 +156,7 @@ test('statements with large amounts @extreme', async ({ app }) => {
   await app.press('Back');
 
   const periods = [
+    ['1/6/2026', '30/6/2026', '251,000'],
     ['1/7/2026', '31/7/2026', '262,000'],
     ['1/8/2026', '31/8/2026', '219,000'],
     ['1/9/2026', '31/10/2026', '228,000'],

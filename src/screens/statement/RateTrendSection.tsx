@@ -14,7 +14,7 @@ import { useColorResolver } from '@/theme/colors';
 import { size, space } from '@/theme/tokens';
 
 /** How many labels fit side by side on a 360-point screen at the default text size. */
-const MAX_POINT_COUNT = 5;
+const MAX_POINT_COUNT = 6;
 const MIN_POINT_COUNT = 2;
 
 const PLOT_HEIGHT = 112;
@@ -24,6 +24,10 @@ const BENCHMARK_DASHES = [space.xs, space.xs];
 
 function toPlotY(heightFraction: number): number {
   return PLOT_PADDING + (1 - heightFraction) * (PLOT_HEIGHT - 2 * PLOT_PADDING);
+}
+
+function breakBeforeYear(dateLabel: string): string {
+  return dateLabel.replace(/ (\d{4})$/, '\n$1');
 }
 
 function BenchmarkLine({ y }: { y: number }) {
@@ -90,7 +94,7 @@ function TrendLabels({ trend, selectedId }: { trend: RateTrend; selectedId: stri
             {formatPercent(ratePct)}
           </Text>
           <Text variant="tag" weight="regular" color="$textMuted" textAlign="center">
-            {formatPeriodEnd(statement)}
+            {breakBeforeYear(formatPeriodEnd(statement))}
           </Text>
         </YStack>
       ))}
