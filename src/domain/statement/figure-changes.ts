@@ -13,7 +13,7 @@ export interface FigureChange {
   after: string;
 }
 
-export interface FigureChanges {
+interface FigureChanges {
   totals: FigureChange[];
   rates: FigureChange[];
   /** Empty when every share stays the same. */

@@ -8,7 +8,7 @@ const SCALE_HEADROOM_FACTOR = 1.1;
 const MIN_TREND_RANGE_POINTS = 0.2;
 
 /** Each fraction is a position from 0 (a rate of 0%) to 1 (`maxRatePct`). */
-export interface RateScale {
+interface RateScale {
   maxRatePct: number;
   rateFraction: number;
   benchmarkFraction: number;
