@@ -36,7 +36,6 @@ test('a first mix, entered by card type', async ({ app }) => {
   await app.fill('Debit fee per sale', 'x');
   await app.press('Save');
   await app.expectText('Enter a rate.');
-  await app.scrollTo('How customers pay');
   await app.capture('payments-invalid');
 });
 
@@ -48,7 +47,6 @@ test('editing a saved mix', async ({ app }) => {
   await app.capture('payments');
   await app.fill('Credit share of sales', '17');
   await app.expectText('Add 10% more to save');
-  await app.scrollTo('How customers pay');
   await app.capture('payments-total-off');
   await app.press('Menus', 'tab');
   await app.press('Back');

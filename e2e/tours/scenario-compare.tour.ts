@@ -90,6 +90,7 @@ test('a comparison with large amounts @extreme', async ({ app }) => {
   await app.fill('Average sale', '9999.99');
   await app.press('Save');
   await app.expectText('Payment mix saved');
+  await app.page.getByText('Payment mix saved').waitFor({ state: 'hidden' });
   await app.press('Menus', 'tab');
   await app.press(/Compare scenarios/);
   await app.expectText('Per average sale');

@@ -12,12 +12,12 @@ export const SENSITIVITY_MAX_CENTS = 8000;
 const SENSITIVITY_POINTS_CENTS = [SENSITIVITY_MIN_CENTS, 1000, 2000, 4000, SENSITIVITY_MAX_CENTS];
 
 /** What the venue keeps after card costs, in fractional cents. */
-export interface NetTake {
+interface NetTake {
   perReferenceSalesCents: number;
   perTransactionCents: number;
 }
 
-export interface ScenarioResult {
+interface ScenarioResult {
   upliftPct: number;
   netTake: NetTake;
 }
@@ -116,7 +116,7 @@ export function compareScenarios(mix: CostInputs): ScenarioComparison {
   };
 }
 
-export interface SensitivityPoint {
+interface SensitivityPoint {
   averageTransactionCents: number;
   /** True for the mix's own average transaction. */
   isCurrent: boolean;

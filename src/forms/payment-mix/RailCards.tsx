@@ -7,9 +7,12 @@ import { Text } from '@/components/Text';
 import { RAIL_LABELS, type CardRailKind, type RailKind } from '@/domain/payment-mix';
 import type { Venue } from '@/domain/venue';
 import { RAIL_COLORS } from '@/theme/colors';
-import { size } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import { FormMoneyField, FormPercentField, FormSwitchRow } from '../fields';
 import type { PaymentMixFormApi } from './usePaymentMixForm';
+
+/** Multiplied by the text scale, so that the fields wrap before their text clips. */
+const MIN_FIELD_WIDTH = size.column + 2 * space.md;
 
 function RailCard(props: { kind: RailKind; accessory: ReactNode; children: ReactNode }) {
   const { kind, accessory, children } = props;
@@ -32,8 +35,7 @@ function RailCard(props: { kind: RailKind; accessory: ReactNode; children: React
       </XStack>
       <XStack flexWrap="wrap" gap="$sm">
         {Children.map(children, (field) => (
-          // A column widens with the text size, so that the row wraps before a field clips.
-          <View flexGrow={1} flexBasis={size.discLarge * fontScale}>
+          <View flexGrow={1} flexBasis={MIN_FIELD_WIDTH * fontScale}>
             {field}
           </View>
         ))}

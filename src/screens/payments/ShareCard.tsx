@@ -30,6 +30,7 @@ function ShareBar({ draft }: { draft: PaymentMixDraft }) {
 
 export function ShareCard({ form, venue }: { form: PaymentMixFormApi; venue: Venue }) {
   const draft = usePaymentMixDraft(form, venue);
+  const total = `${formatDecimalShare(draft.totalSharePct)}%`;
   return (
     <Card>
       <XStack alignItems="center" justifyContent="space-between" gap="$sm">
@@ -37,7 +38,7 @@ export function ShareCard({ form, venue }: { form: PaymentMixFormApi; venue: Ven
           How customers pay
         </Text>
         <Text variant="label" color={draft.isTotalValid ? '$success' : '$danger'} textAlign="right">
-          {formatDecimalShare(draft.totalSharePct)}% of 100%
+          {draft.isTotalValid ? total : `${total} of 100%`}
         </Text>
       </XStack>
       <ShareBar draft={draft} />

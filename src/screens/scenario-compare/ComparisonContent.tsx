@@ -53,7 +53,6 @@ export function ComparisonContent(props: ComparisonContentProps) {
       <ScenarioCards venue={venue} comparison={comparison} />
       {isRepriced ? null : <ChangeNothingCard venue={venue} mix={mix} comparison={comparison} />}
       <DifferenceNotice comparison={comparison} currency={currency} />
-      <CustomerPrices venue={venue} mix={mix} comparison={comparison} />
       <SectionHeader
         title={`Card cost per ${formatWholeMoney(REFERENCE_SALES_CENTS, currency)} of sales`}
         hint={mix.isEstimate ? 'The split between card types is an estimate.' : undefined}
@@ -68,6 +67,7 @@ export function ComparisonContent(props: ComparisonContentProps) {
           }))}
         />
       </Card>
+      <CustomerPrices venue={venue} mix={mix} comparison={comparison} />
       <ResultFactors venue={venue} mix={mix} capRates={capRates} onOpenPayments={onOpenPayments} />
       <Disclaimer />
     </>

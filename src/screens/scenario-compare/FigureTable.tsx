@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { DividedList } from '@/components/Card';
@@ -21,7 +22,11 @@ interface FigureTableProps {
   rows: FigureTableRow[];
 }
 
+/** Above this text scale, a row's label takes a line of its own. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 const LABEL_CELL_STYLE = { flex: 5, flexBasis: 0 } as const;
+const STACKED_LABEL_CELL_STYLE = { width: '100%' } as const;
 const VALUE_CELL_STYLE = { flex: 6, flexBasis: 0 } as const;
 
 /** A phone's screen reader has no table navigation, so each row reads out its column labels. */
@@ -31,10 +36,12 @@ function describeRow(row: FigureTableRow, columns: Heading[]): string {
 }
 
 export function FigureTable({ rowHeading, columns, rows }: FigureTableProps) {
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const labelCellStyle = isStacked ? STACKED_LABEL_CELL_STYLE : LABEL_CELL_STYLE;
   return (
     <DividedList>
-      <XStack gap="$sm" paddingVertical="$sm">
-        <YStack {...LABEL_CELL_STYLE}>
+      <XStack flexWrap="wrap" columnGap="$sm" paddingVertical="$sm">
+        <YStack {...labelCellStyle}>
           <Text variant="hint">{rowHeading}</Text>
         </YStack>
         {columns.map((column) => (
@@ -59,11 +66,13 @@ export function FigureTable({ rowHeading, columns, rows }: FigureTableProps) {
             role="group"
             aria-label={describeRow(row, columns)}
             alignItems="center"
-            gap="$sm"
+            alignContent="center"
+            flexWrap="wrap"
+            columnGap="$sm"
             minHeight="$touch"
             paddingVertical="$sm"
           >
-            <YStack {...LABEL_CELL_STYLE}>
+            <YStack {...labelCellStyle}>
               <Text variant="label" color={color}>
                 {row.label}
               </Text>

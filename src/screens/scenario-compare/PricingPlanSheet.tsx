@@ -48,7 +48,7 @@ function CapCutEstimate(props: PricingPlanSheetProps) {
   if (venue.acquirerMarginPct === null) {
     return (
       <Notice action={{ label: 'Add the margin', onPress: onAddMargin }}>
-        To see what the cut is worth to you, add your provider’s margin in Payments.
+        To see what the cut is worth to you, add your provider’s margin, near the end of Payments.
       </Notice>
     );
   }
@@ -86,7 +86,7 @@ export function PricingPlanSheet(props: PricingPlanSheetProps) {
   return (
     <Sheet
       title="Pricing plan"
-      subtitle="Who gains when a cap cuts interchange, the card issuer’s fee"
+      subtitle="Caps cut interchange, the card issuer’s fee. Your plan decides who gains."
       onClose={props.onClose}
     >
       <DividedList>

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/Card';
@@ -20,6 +21,9 @@ import type { Venue } from '@/domain/venue';
 import { useToday } from '@/hooks/useServices';
 import { size, space } from '@/theme/tokens';
 
+/** Multiplied by the text scale, so that the cards stack before a figure breaks across lines. */
+const MIN_CARD_WIDTH = size.columnWide + 2 * space.lg;
+
 interface ScenarioCardsProps {
   venue: Venue;
   comparison: ScenarioComparison;
@@ -32,6 +36,7 @@ function ScenarioCard({
 }: ScenarioCardsProps & { scenario: Scenario }) {
   const { currency, mode } = venue;
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { upliftPct, netTake } = comparison.scenarios[scenario];
   const isForComparison = isComparisonOnly(scenario, mode, today);
   const isOnlyChoice = !isForComparison && isComparisonOnly('SURCHARGE', mode, today);
@@ -40,8 +45,9 @@ function ScenarioCard({
       accessible
       role="group"
       testID={`scenario-${scenario}`}
-      flex={1}
-      flexBasis={0}
+      flexGrow={1}
+      flexShrink={1}
+      flexBasis={MIN_CARD_WIDTH * fontScale}
       padding={space.lg - size.outline}
       borderWidth={size.outline}
       borderColor={isOnlyChoice ? '$primary' : '$transparent'}
@@ -68,7 +74,7 @@ function ScenarioCard({
 
 export function ScenarioCards(props: ScenarioCardsProps) {
   return (
-    <XStack gap="$md">
+    <XStack flexWrap="wrap" gap="$md">
       {SCENARIOS.map((scenario) => (
         <ScenarioCard key={scenario} scenario={scenario} {...props} />
       ))}

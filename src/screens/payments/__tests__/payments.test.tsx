@@ -46,7 +46,11 @@ describe('without a mix', () => {
 
     const { paymentMix } = await loadVenue();
     expect(paymentMix).toMatchObject({ averageTransactionCents: 2400, isEstimate: true });
-    expect(paymentMix.rails[1]).toMatchObject({ sharePct: 41.4, ratePct: 1.6, surchargeable: true });
+    expect(paymentMix.rails[1]).toMatchObject({
+      sharePct: 41.4,
+      ratePct: 1.6,
+      surchargeable: true,
+    });
   });
 
   test('shows the Menus tab after one rate is saved', async () => {
@@ -136,6 +140,16 @@ describe('the editor', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Over half your average sale.')).toBeOnTheScreen();
+  });
+
+  test('clears a fee’s message when the average sale is corrected', async () => {
+    await renderPayments();
+    await fillField('Amex fee per sale', '30');
+    await pressButton('Save');
+
+    await fillField('Average sale', '185');
+
+    expect(screen.queryByText('Over half your average sale.')).toBeNull();
   });
 
   test('saves once on a double tap', async () => {

@@ -99,7 +99,12 @@ test('replaces the loss with a notice once a plan is applied', async () => {
   await renderComparison(SAMPLE_CAFE, async (transaction, { menuIds: [menuId] }) => {
     await insertPlan(transaction, {
       menuId,
-      inputs: { ...CAFE_PAYMENT_MIX, scenario: 'NO_SURCHARGE', roundingRule: 'NONE', isBalanced: false },
+      inputs: {
+        ...CAFE_PAYMENT_MIX,
+        scenario: 'NO_SURCHARGE',
+        roundingRule: 'NONE',
+        isBalanced: false,
+      },
       lines: [],
       upliftPct: 1.1542,
       weeklyTargetCents: null,
