@@ -51,6 +51,8 @@ test('a review, resumed after a reload and added to a menu', async ({ app }) => 
   await app.page.mouse.down();
   await app.page.mouse.move(300, 400, { steps: 10 });
   await app.page.mouse.up();
+  await app.press('Close photo');
+  await app.press(/Check each price/);
   await app.capture('price-review-photo-zoomed');
   await app.press('Close photo');
   await app.press(/^Edit Iced latte/);
@@ -116,6 +118,10 @@ test('a review with long names @extreme', async ({ app }) => {
   await app.capture('photo-capture-denied-extreme');
   await app.setFault('');
   await takeMenuPhoto(app);
+  await app.press('Add a missed item');
+  await app.fill('Item name', 'Scone');
+  await app.fill('Price', '4.50');
+  await app.press('Save item');
   await app.press(/^Edit Long black/);
   await app.fill('Item name', 'Slow-roasted Gippsland lamb shoulder with smoked eggplant jus');
   await app.fill('Price', '9999.99');

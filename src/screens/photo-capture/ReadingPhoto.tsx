@@ -18,7 +18,7 @@ export function ReadingPhoto({ fileName }: { fileName: string }) {
         overflow="hidden"
         backgroundColor="$photoBackdrop"
       >
-        <MenuPhoto fileName={fileName} resizeMode="contain" />
+        <MenuPhoto fileName={fileName} resizeMode="cover" />
       </View>
       <Card
         accessible
@@ -30,7 +30,7 @@ export function ReadingPhoto({ fileName }: { fileName: string }) {
         gap="$lg"
       >
         <ActivityIndicator aria-hidden color={resolveColor('$accent')} />
-        <RowText title="Reading your menu…" subtitle="The photo stays on this phone." />
+        <RowText title="Reading your menu…" subtitle="It’s read on this phone, not uploaded." />
       </Card>
     </>
   );

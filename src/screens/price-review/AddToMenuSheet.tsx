@@ -105,8 +105,8 @@ export function AddToMenuSheet(props: AddToMenuSheetProps) {
       </YStack>
       {duplicateCount > 0 ? (
         <Notice tone="warning" icon="content-copy">
-          This menu already has {formatCount(duplicateCount, 'item')} with the same name. Nothing is
-          replaced, so you will have both.
+          This menu already has {formatCount(duplicateCount, 'item')} with the same name. You will
+          get both.
         </Notice>
       ) : null}
     </Sheet>

@@ -1,19 +1,16 @@
-import { useState } from 'react';
 import { View } from 'tamagui';
 
 import { Icon } from '@/components/Icon';
 import { ROW_STYLE, RowText } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
 import { PhotoThumbnail } from '../photo-capture/MenuPhoto';
-import { PhotoViewer } from './PhotoViewer';
 
-export function PhotoCard({ fileName }: { fileName: string }) {
-  const [isEnlarged, setIsEnlarged] = useState(false);
+export function PhotoCard({ fileName, onPress }: { fileName: string; onPress(): void }) {
   return (
     <View paddingBottom="$md">
       <Touchable
         accessibilityHint="Enlarges the photo"
-        onPress={() => setIsEnlarged(true)}
+        onPress={() => onPress()}
         style={{
           ...ROW_STYLE,
           paddingHorizontal: '$md',
@@ -31,7 +28,6 @@ export function PhotoCard({ fileName }: { fileName: string }) {
           subtitle="Read on this phone. Nothing is added until you confirm it."
         />
       </Touchable>
-      {isEnlarged ? <PhotoViewer fileName={fileName} onClose={() => setIsEnlarged(false)} /> : null}
     </View>
   );
 }

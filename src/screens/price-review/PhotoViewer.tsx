@@ -10,12 +10,18 @@ import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space } from '@/theme/tokens';
 import { MenuPhoto } from '../photo-capture/MenuPhoto';
-import { useZoom } from './useZoom';
+import { useZoom, type ZoomPosition } from './useZoom';
 
-export function PhotoViewer({ fileName, onClose }: { fileName: string; onClose(): void }) {
+interface PhotoViewerProps {
+  fileName: string;
+  zoomPosition: ZoomPosition;
+  onClose(): void;
+}
+
+export function PhotoViewer({ fileName, zoomPosition, onClose }: PhotoViewerProps) {
   const insets = useSafeAreaInsets();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const { gesture, zoomStyle, zoomIn, zoomOut } = useZoom();
+  const { gesture, zoomStyle, zoomIn, zoomOut } = useZoom(zoomPosition);
   return (
     <Modal
       transparent

@@ -21,12 +21,20 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { hideToast, showToast } from '@/stores/toast.store';
 import { DiscardReviewDialog } from '../photo-capture/DiscardReviewDialog';
 import { AddToMenuSheet } from './AddToMenuSheet';
+import { PhotoViewer } from './PhotoViewer';
 import { ReviewList } from './ReviewList';
+import { useZoomPosition } from './useZoom';
 
 const TITLE = 'Review prices';
 
+/** A longer list scrolls the photo out of reach, so the header then offers it too. */
+const MAX_SHORT_LIST_ROW_COUNT = 8;
+
 type OpenOverlay =
-  { name: 'row'; row: ReviewRow | null } | { name: 'addToMenu' } | { name: 'discard' };
+  | { name: 'row'; row: ReviewRow | null }
+  | { name: 'photo' }
+  | { name: 'addToMenu' }
+  | { name: 'discard' };
 
 interface ReviewEditorProps {
   review: PriceReview;
@@ -38,6 +46,7 @@ interface ReviewEditorProps {
 function ReviewEditor({ review, venue, menus, proposedMenuId }: ReviewEditorProps) {
   const navigation = useRootNavigation();
   const [overlay, setOverlay] = useState<OpenOverlay | null>(null);
+  const zoomPosition = useZoomPosition();
   const closeOverlay = () => setOverlay(null);
   const editedRow = overlay?.name === 'row' ? overlay.row : null;
   const confirmedCount = listConfirmedRows(review.rows).length;
@@ -68,6 +77,13 @@ function ReviewEditor({ review, venue, menus, proposedMenuId }: ReviewEditorProp
         title={TITLE}
         subtitle={`${review.rows.length} found · ${confirmedCount} confirmed`}
       >
+        {review.rows.length > MAX_SHORT_LIST_ROW_COUNT ? (
+          <IconButton
+            icon="image"
+            label="View photo"
+            onPress={() => openOverlay({ name: 'photo' })}
+          />
+        ) : null}
         <IconButton
           icon="add"
           label="Add a missed item"
@@ -78,6 +94,7 @@ function ReviewEditor({ review, venue, menus, proposedMenuId }: ReviewEditorProp
         review={review}
         currency={venue.currency}
         onEditRow={(row) => openOverlay({ name: 'row', row })}
+        onViewPhoto={() => openOverlay({ name: 'photo' })}
         onDiscard={() => openOverlay({ name: 'discard' })}
       />
       <ScreenFooter>
@@ -87,6 +104,13 @@ function ReviewEditor({ review, venue, menus, proposedMenuId }: ReviewEditorProp
           onPress={() => openOverlay({ name: 'addToMenu' })}
         />
       </ScreenFooter>
+      {overlay?.name === 'photo' ? (
+        <PhotoViewer
+          fileName={review.fileName}
+          zoomPosition={zoomPosition}
+          onClose={closeOverlay}
+        />
+      ) : null}
       {overlay?.name === 'row' ? (
         <ReviewRowSheet
           row={overlay.row}

@@ -15,10 +15,17 @@ interface ReviewListProps {
   currency: string;
   /** Receives null to add a row. */
   onEditRow(row: ReviewRow | null): void;
+  onViewPhoto(): void;
   onDiscard(): void;
 }
 
-export function ReviewList({ review, currency, onEditRow, onDiscard }: ReviewListProps) {
+export function ReviewList({
+  review,
+  currency,
+  onEditRow,
+  onViewPhoto,
+  onDiscard,
+}: ReviewListProps) {
   const saveReviewStatus = useSaveReviewStatus();
 
   function handleToggle(row: ReviewRow) {
@@ -39,7 +46,7 @@ export function ReviewList({ review, currency, onEditRow, onDiscard }: ReviewLis
     <ScreenList
       data={review.rows}
       keyExtractor={(row) => row.id}
-      ListHeaderComponent={<PhotoCard fileName={review.fileName} />}
+      ListHeaderComponent={<PhotoCard fileName={review.fileName} onPress={onViewPhoto} />}
       renderItem={({ item: row, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === review.rows.length - 1}>
           <ReviewListRow

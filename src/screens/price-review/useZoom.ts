@@ -8,13 +8,20 @@ const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
 const STEP_FACTOR = 1.6;
 
-/** Pinch, drag and double-tap zooming for a view that fills the window. */
-export function useZoom() {
-  const { width, height } = useWindowDimensions();
+/** Held by the screen, so that the viewer reopens on the part of the photo last looked at. */
+export function useZoomPosition() {
   const scale = useSharedValue(1);
   // In unscaled points, so that the centre of the window stays in position while zooming.
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  return { scale, offsetX, offsetY };
+}
+
+export type ZoomPosition = ReturnType<typeof useZoomPosition>;
+
+/** Pinch, drag and double-tap zooming for a view that fills the window. */
+export function useZoom({ scale, offsetX, offsetY }: ZoomPosition) {
+  const { width, height } = useWindowDimensions();
 
   function clampOffset(offset: number, windowLength: number) {
     'worklet';

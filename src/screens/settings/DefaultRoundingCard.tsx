@@ -25,7 +25,7 @@ export function DefaultRoundingCard() {
     <Card>
       <SelectField
         label="Default rounding"
-        hint="New plans start with this. You can change it in each plan."
+        hint="Each new plan starts with this rounding."
         options={ROUNDING_OPTIONS}
         value={preferences.defaultRoundingRule}
         onChange={(defaultRoundingRule) => updatePreferences.run({ defaultRoundingRule })}

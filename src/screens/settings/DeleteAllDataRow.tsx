@@ -58,6 +58,7 @@ export function DeleteAllDataRow() {
         tone="danger"
         title="Delete all data"
         subtitle="Start again from a fresh install"
+        trailing={null}
         onPress={openDialog.run}
       />
       {dialogMessage ? (

@@ -40,7 +40,7 @@ export function SettingsScreen() {
           <ListRow
             icon="ios-share"
             title="What you share"
-            subtitle="An export or a brief goes only to the app you choose."
+            subtitle="Exports and briefs go only to the app that you pick when you share them."
           />
           <ListRow
             icon="auto-fix-high"

@@ -167,6 +167,15 @@ test('enlarges the photo', async () => {
   });
 });
 
+test('offers the photo in the header of a long review', async () => {
+  const extraCandidate = { name: 'Scone', priceCents: 450, confidence: 0.9 };
+  await renderPriceReview({ candidates: [...SAMPLE_CANDIDATES, extraCandidate] });
+
+  await pressButton('View photo');
+
+  expect(screen.getByLabelText('Photo of your menu')).toBeOnTheScreen();
+});
+
 describe('adding to a menu', () => {
   async function openSheet(rowName = 'Orange juice') {
     const app = await renderPriceReview();
