@@ -78,9 +78,3 @@ export function countDuplicateRows(
   const itemNames = new Set(items.map((item) => normalizeSearchText(item.name)));
   return rows.filter((row) => itemNames.has(normalizeSearchText(row.name))).length;
 }
-
-/** Returns the spelling of `typedCategory` that `categories` already has, if there is one. */
-export function resolveCategory(typedCategory: string, categories: readonly string[]): string {
-  const key = normalizeSearchText(typedCategory);
-  return categories.find((category) => normalizeSearchText(category) === key) ?? typedCategory;
-}

@@ -4,6 +4,7 @@ import { View } from 'tamagui';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useColorResolver } from '@/theme/colors';
+import { PictureFrame } from './PictureFrame';
 
 const VIEWFINDER_CORNERS =
   'M14 42V26a12 12 0 0 1 12-12h16M138 14h16a12 12 0 0 1 12 12v16M166 178v16a12 12 0 0 1-12 12h-16M42 206H26a12 12 0 0 1-12-12v-16';
@@ -50,17 +51,11 @@ function ViewfinderIllustration() {
 export function CaptureTips() {
   return (
     <>
-      <View
-        aria-hidden
-        flexGrow={1}
-        minHeight="$chart"
-        borderRadius="$card"
-        backgroundColor="$result"
-      >
+      <PictureFrame aria-hidden>
         <View position="absolute" top="$xl" bottom="$xl" left="$xl" right="$xl">
           <ViewfinderIllustration />
         </View>
-      </View>
+      </PictureFrame>
       <ListCard>
         <ListRow
           icon="crop-free"

@@ -1,25 +1,18 @@
 import { ActivityIndicator } from 'react-native';
-import { View } from 'tamagui';
 
 import { Card } from '@/components/Card';
 import { RowText } from '@/components/ListRow';
 import { useColorResolver } from '@/theme/colors';
 import { MenuPhoto } from './MenuPhoto';
+import { PictureFrame } from './PictureFrame';
 
 export function ReadingPhoto({ fileName }: { fileName: string }) {
   const resolveColor = useColorResolver();
   return (
     <>
-      <View
-        aria-hidden
-        flexGrow={1}
-        minHeight="$chart"
-        borderRadius="$card"
-        overflow="hidden"
-        backgroundColor="$photoBackdrop"
-      >
+      <PictureFrame aria-hidden>
         <MenuPhoto fileName={fileName} resizeMode="cover" />
-      </View>
+      </PictureFrame>
       <Card
         accessible
         role="progressbar"

@@ -10,11 +10,11 @@ import { finishPriceReview } from '@/database/photo.repository';
 import {
   countDuplicateRows,
   listConfirmedRows,
-  resolveCategory,
   type PriceReview,
 } from '@/domain/capture/price-review';
 import { formatCount } from '@/domain/count';
-import { groupByCategory, type MenuSummary } from '@/domain/menu/menu';
+import { listCategories, resolveCategory, suggestCategories } from '@/domain/menu/category';
+import type { MenuSummary } from '@/domain/menu/menu';
 import { FormTextField } from '@/forms/fields';
 import { MenuTargetFields, useMenuTargetForm } from '@/forms/menu-target/menu-target.form';
 import { ensureTargetMenu } from '@/forms/menu-target/menu-target.mapping';
@@ -56,7 +56,8 @@ export function AddToMenuSheet(props: AddToMenuSheetProps) {
   const { data: menuItems = [] } = useDatabaseQuery(['menuItems', selectedMenuId], (transaction) =>
     listMenuItems(transaction, selectedMenuId),
   );
-  const categories = [...groupByCategory(menuItems).keys()].filter((name) => name !== '');
+  const categories = listCategories(menuItems);
+  const suggestions = suggestCategories(categories, typedCategory);
   const confirmedRows = listConfirmedRows(review.rows);
   const unconfirmedCount = review.rows.length - confirmedRows.length;
   // Once the write commits, the menu holds the confirmed rows themselves.
@@ -64,7 +65,7 @@ export function AddToMenuSheet(props: AddToMenuSheetProps) {
   const { menuName: isMenuNameDirty, category: isCategoryDirty } = formState.dirtyFields;
 
   const handleAdd = handleSubmit((target) =>
-    addItems.run({ ...target, category: resolveCategory(target.category, categories) }),
+    addItems.run({ ...target, category: resolveCategory(categories, target.category) }),
   );
 
   return (
@@ -90,15 +91,15 @@ export function AddToMenuSheet(props: AddToMenuSheetProps) {
         <FormTextField
           control={control}
           name="category"
-          label="Category (optional)"
-          placeholder="For example Drinks"
+          label="Category"
+          placeholder="Optional, such as Coffee"
         />
-        {categories.length > 0 ? (
+        {suggestions.length > 0 ? (
           <ChipGroup
             label="This menu’s categories"
             isOnSurface
-            options={categories.map((name) => ({ value: name, label: name }))}
-            value={resolveCategory(typedCategory, categories)}
+            options={suggestions.map((name) => ({ value: name, label: name }))}
+            value={resolveCategory(categories, typedCategory.trim())}
             onChange={(name) => setValue('category', name, { shouldValidate: true })}
           />
         ) : null}

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_CANDIDATES } from '@dev/samples/photo-candidates';
+import { SAMPLE_WINE_BAR } from '@dev/samples/venues';
 import { addConfirmedRows, renderPriceReview, toggleRow } from '@test/support/price-review';
+import { renderVenue } from '@test/support/render-app';
 import {
   advanceTime,
   fillField,
@@ -220,6 +222,24 @@ describe('adding to a menu', () => {
 
     expect(await screen.findByRole('heading', { name: 'Juice bar' })).toBeOnTheScreen();
     expect(await screen.findByText('Orange juice')).toBeOnTheScreen();
+  });
+
+  test('returns to the menu from which the scan was started', async () => {
+    const venue = {
+      ...SAMPLE_WINE_BAR,
+      menus: [...SAMPLE_WINE_BAR.menus, { name: 'Brunch', items: [] }],
+    };
+    const { services } = await renderVenue({ venue });
+    services.textRecognition.recognizePrices.mockResolvedValue(SAMPLE_CANDIDATES);
+    await pressButton(/Brunch/);
+    await pressButton(/Scan photo/);
+    await pressButton('Take photo');
+    await toggleRow('Muffin');
+
+    await addConfirmedRows();
+
+    expect(await screen.findByRole('heading', { name: 'Brunch' })).toBeOnTheScreen();
+    expect(await screen.findByText('Muffin')).toBeOnTheScreen();
   });
 
   test('requires a name for a new menu', async () => {

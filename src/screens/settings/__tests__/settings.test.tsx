@@ -53,7 +53,7 @@ test('opens the cap table', async () => {
 
   await pressButton(/Interchange caps/);
 
-  expect(await screen.findByRole('heading', { name: /cap/i })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Interchange caps' })).toBeOnTheScreen();
 });
 
 describe('Delete all data', () => {
