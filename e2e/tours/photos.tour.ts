@@ -127,6 +127,7 @@ test('a review with long names @extreme', async ({ app }) => {
   await app.fill('Price', '9999.99');
   await app.press('Save item');
   await app.press(/^Confirm Slow-roasted/, 'checkbox');
+  await app.expectText('9 found · 1 confirmed');
   await app.capture('price-review-extreme');
   await app.press('Add 1 to menu');
   await app.capture('price-review-add-sheet-extreme');

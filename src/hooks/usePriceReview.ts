@@ -8,7 +8,7 @@ import {
 import { listMenuSummaries } from '@/database/menu.repository';
 import { getVenue } from '@/database/venue.repository';
 import type { ReviewStatus } from '@/domain/capture/price-review';
-import { hideErrorToast, showToast } from '@/stores/toast.store';
+import { hideStatusToast, showToast } from '@/stores/toast.store';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServices } from './useServices';
 
@@ -36,7 +36,7 @@ export function useSaveReviewStatus() {
   const { database, haptics } = useServices();
   const queryClient = useQueryClient();
   return async function saveReviewStatus(rowId: string, status: ReviewStatus): Promise<boolean> {
-    hideErrorToast();
+    hideStatusToast();
     try {
       await database.runTransaction((transaction) =>
         updateReviewStatus(transaction, rowId, status),
