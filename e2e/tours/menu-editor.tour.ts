@@ -105,7 +105,7 @@ test('weekly volumes entered in a run', async ({ app, page }) => {
   await app.capture('weekly-volumes-invalid');
   await app.fill('Flat white, Oat milk, sold a week', '25');
   for (let pressCount = 0; pressCount < 20; pressCount++) await page.keyboard.press('Enter');
-  await expect(getField(app, 'Banana smoothie, sold a week')).toBeFocused();
+  await expect(getField(app, 'Sparkling water, sold a week')).toBeFocused();
   await app.setFault('database-write');
   await app.press('Save volumes');
   await app.expectText('could not be saved');
