@@ -25,7 +25,7 @@ test('a menu typed from empty', async ({ app }) => {
   await app.expectText('Add your first item');
   await app.capture('menu-editor-empty');
   await app.press('Add item');
-  await app.expectText('Sizes');
+  await app.expectText('Add size');
   await app.capture('item-form-new');
   await app.press('Save item');
   await app.expectText('Enter a price.');
@@ -41,7 +41,13 @@ test('a menu typed from empty', async ({ app }) => {
   await app.press('Save and add another');
   await app.expectText('Pumpkin soup added');
   await app.capture('item-form-another');
+  await app.press(/^Add size/);
+  await expect(getField(app, 'Size 1 name')).toBeFocused();
+  await app.press('Save item');
+  await app.expectText('Name this size.');
+  await app.capture('item-form-size-invalid');
   await app.press('Back');
+  await app.press('Discard');
   await app.expectText('$14.50');
   await app.capture('menu-editor-one-item');
 });

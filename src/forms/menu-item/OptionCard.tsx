@@ -26,7 +26,7 @@ export function OptionCard({ form, name, index, currency, onRemove }: OptionCard
   const title = `${isVariant ? 'Size' : 'Extra'} ${index + 1}`;
   return (
     <Card>
-      <XStack gap="$xs">
+      <XStack gap="$sm">
         <View flex={1}>
           <FormTextField
             control={control}
@@ -36,16 +36,6 @@ export function OptionCard({ form, name, index, currency, onRemove }: OptionCard
             {...getNextKeyProps(form, `${path}.price`)}
           />
         </View>
-        <View marginTop={REMOVE_BUTTON_OFFSET} marginRight={-space.sm}>
-          <IconButton
-            icon="delete-outline"
-            label={`Remove ${title.toLowerCase()}`}
-            variant="plain"
-            onPress={onRemove}
-          />
-        </View>
-      </XStack>
-      <XStack gap="$sm">
         <View flex={1}>
           <FormMoneyField
             control={control}
@@ -56,6 +46,8 @@ export function OptionCard({ form, name, index, currency, onRemove }: OptionCard
             {...getNextKeyProps(form, `${path}.weeklyVolume`)}
           />
         </View>
+      </XStack>
+      <XStack gap="$sm">
         <View flex={1}>
           <FormTextField
             control={control}
@@ -80,6 +72,14 @@ export function OptionCard({ form, name, index, currency, onRemove }: OptionCard
             />
           </View>
         ) : null}
+        <View marginTop={REMOVE_BUTTON_OFFSET} marginRight={-space.sm}>
+          <IconButton
+            icon="delete-outline"
+            label={`Remove ${title.toLowerCase()}`}
+            variant="plain"
+            onPress={onRemove}
+          />
+        </View>
       </XStack>
     </Card>
   );

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { ListCard } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { formatNumber } from '@/domain/count';
 import type { MenuItemFormValues } from './menu-item.schema';
@@ -11,8 +13,8 @@ import { OptionCard } from './OptionCard';
 const PAGE_SIZE = 10;
 
 const SECTION_TEXTS = {
-  variants: { title: 'Sizes', addLabel: 'Add size', hint: 'Such as Small and Large.' },
-  extras: { title: 'Extras', addLabel: 'Add extra', hint: 'Such as oat milk or bacon.' },
+  variants: { title: 'Sizes', addLabel: 'Add size', hint: 'Such as Small and Large' },
+  extras: { title: 'Extras', addLabel: 'Add extra', hint: 'Such as oat milk or bacon' },
 };
 
 interface OptionListProps {
@@ -31,14 +33,9 @@ export function OptionList({ form, name, fields, currency, onAdd, onRemove }: Op
     fields.slice(PAGE_SIZE).map((field) => field.storedId),
   );
   const hiddenIdSet = new Set(hiddenIds);
-  const addButton = (
-    <Button label={addLabel} icon="add" variant="tonal" size="small" onPress={onAdd} />
-  );
-
-  if (fields.length === 0) return <SectionHeader title={title} hint={hint} accessory={addButton} />;
   return (
     <>
-      <SectionHeader title={title} />
+      {fields.length > 0 ? <SectionHeader title={title} /> : null}
       {fields.map(({ id, storedId }, index) =>
         hiddenIdSet.has(storedId) && !errors[name]?.[index] ? null : (
           <OptionCard
@@ -59,7 +56,15 @@ export function OptionList({ form, name, fields, currency, onAdd, onRemove }: Op
           onPress={() => setHiddenIds(hiddenIds.slice(PAGE_SIZE))}
         />
       ) : null}
-      <Button label={addLabel} icon="add" variant="tonal" size="medium" onPress={onAdd} />
+      <ListCard>
+        <ListRow
+          icon="add"
+          title={addLabel}
+          subtitle={fields.length === 0 ? hint : undefined}
+          trailing={null}
+          onPress={onAdd}
+        />
+      </ListCard>
     </>
   );
 }

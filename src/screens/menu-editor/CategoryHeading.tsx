@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { XStack } from 'tamagui';
+import { View, XStack } from 'tamagui';
 
 import { IconButton } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -18,27 +18,29 @@ export const CategoryHeading = memo(function CategoryHeading(props: CategoryHead
   const label = getCategoryLabel(row.category);
   const isOnlyCategory = row.isFirst && row.isLast;
   return (
-    <SectionHeader
-      title={label}
-      accessory={
-        <XStack paddingRight="$xs">
-          {canReorder && !isOnlyCategory ? (
+    <View paddingBottom="$sm">
+      <SectionHeader
+        title={label}
+        accessory={
+          <XStack paddingRight="$xs">
+            {canReorder && !isOnlyCategory ? (
+              <IconButton
+                icon="swap-vert"
+                label={`Move ${label}`}
+                variant="plain"
+                onPress={() => actions.moveCategory(row)}
+              />
+            ) : null}
             <IconButton
-              icon="swap-vert"
-              label={`Move ${label}`}
+              icon="add"
+              label={`Add item to ${label}`}
               variant="plain"
-              onPress={() => actions.moveCategory(row)}
+              color="$accent"
+              onPress={() => actions.addItem(row.category)}
             />
-          ) : null}
-          <IconButton
-            icon="add"
-            label={`Add item to ${label}`}
-            variant="plain"
-            color="$accent"
-            onPress={() => actions.addItem(row.category)}
-          />
-        </XStack>
-      }
-    />
+          </XStack>
+        }
+      />
+    </View>
   );
 });

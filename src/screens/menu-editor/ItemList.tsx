@@ -18,6 +18,7 @@ import type { RowActions } from './row-actions';
 const INITIAL_ROW_COUNT = 14;
 /** The height of the mounted rows, in screens. */
 const WINDOW_SIZE = 5;
+const DRAGGED_ROW_STYLE = { opacity: 1 };
 
 export interface ItemListProps {
   items: readonly MenuItem[];
@@ -60,7 +61,9 @@ export const ItemList = memo(function ItemList(props: ItemListProps) {
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-space.sm, space.sm]), []);
   const canReorder = query === '' && items.length > 1;
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   const toggleItem = useCallback((itemId: string) => {
     setExpandedIds((ids) => {
@@ -98,6 +101,8 @@ export const ItemList = memo(function ItemList(props: ItemListProps) {
       onReorder={({ from, to }) => actions.moveItem(from, to)}
       dragEnabled={canReorder && isDragEnabled}
       panGesture={panGesture}
+      cellAnimations={DRAGGED_ROW_STYLE}
+      shouldUpdateActiveItem
       ListHeaderComponent={query === '' ? header : null}
       ListFooterComponent={canReorder ? DragHint : null}
       ListEmptyComponent={NoMatches}

@@ -32,7 +32,7 @@ export function MoveCategorySheet({ row, onMove, onClose }: MoveCategorySheetPro
   return (
     <Sheet
       title={getCategoryLabel(row.category)}
-      subtitle="Its items move with it. To move one item, hold it and drag."
+      subtitle="To move just one item, hold it and drag."
       onClose={onClose}
     >
       <DividedList>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { CardSegment } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { formatNumber } from '@/domain/count';
+import { formatCount, formatNumber } from '@/domain/count';
 import { MAX_WEEKLY_VOLUME } from '@/domain/menu/menu';
 import { formatLineName } from '@/domain/menu/price-line';
 import { getVolumeText, hasInvalidVolume } from '@/domain/menu/volume-edits';
@@ -19,8 +19,12 @@ const MAX_TITLE_LINES = 4;
 
 function describeRow(row: VolumeFieldRow, currency: string) {
   if (row.type === 'total') {
-    const { name } = row.item;
-    return { title: name, hint: 'All sizes, split evenly', fieldName: `${name}, all sizes` };
+    const { name, variants } = row.item;
+    return {
+      title: name,
+      hint: `Total of ${formatCount(variants.length, 'size')}`,
+      fieldName: `${name}, all sizes`,
+    };
   }
   const { line } = row;
   const price = formatMoney(line.priceCents, currency);

@@ -28,7 +28,7 @@ import { VolumesFooter } from './VolumesFooter';
 function Introduction() {
   return (
     <Notice title="How many do you sell in a usual week?">
-      Your till’s item sales report has the numbers, and a good guess will do.
+      A good guess will do. A total that you type is split evenly between the sizes.
     </Notice>
   );
 }

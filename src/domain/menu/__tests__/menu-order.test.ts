@@ -27,7 +27,12 @@ test('lists a heading above each category’s items, with each row’s position'
 test.each([
   ['within its category', 1, 2, 'Coffee/Mocha Coffee/Latte Tea/Chai Food/Toast'],
   ['down past a heading', 2, 3, 'Coffee/Latte Tea/Mocha Tea/Chai Food/Toast'],
-  ['up out of a category that it empties', 4, 3, 'Coffee/Latte Coffee/Mocha Coffee/Chai Food/Toast'],
+  [
+    'up out of a category that it empties',
+    4,
+    3,
+    'Coffee/Latte Coffee/Mocha Coffee/Chai Food/Toast',
+  ],
   ['no higher than the first heading', 6, 0, 'Coffee/Toast Coffee/Latte Coffee/Mocha Tea/Chai'],
 ])('moves an item %s', (_, fromIndex, toIndex, expectedOrder) => {
   expect(formatOrder(moveItemRow(ITEMS, fromIndex, toIndex))).toBe(expectedOrder);

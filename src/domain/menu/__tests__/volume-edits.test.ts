@@ -54,7 +54,11 @@ describe('the text of each field', () => {
     ['ignores an invalid total', { Latte: 'x' }, ['x', '30', '20', '']],
     ['sums the variants after one is typed', { Latte: '7', Small: '10' }, ['13', '10', '3', '']],
     ['leaves an invalid variant out of the sum', { Small: 'x' }, ['20', 'x', '20', '']],
-    ['keeps a typed total when an extra is typed', { Latte: '07', 'Oat milk': '5' }, ['07', '4', '3', '5']],
+    [
+      'keeps a typed total when an extra is typed',
+      { Latte: '07', 'Oat milk': '5' },
+      ['07', '4', '3', '5'],
+    ],
   ])('%s', (_, textsByKey, expectedTexts) => {
     const keys = ['Latte', 'Small', 'Large', 'Oat milk'];
 

@@ -30,7 +30,10 @@ test('splits any total into parts that add up to it', () => {
 });
 
 test('totals the lines that have a volume', () => {
-  const items = [buildMenuItem('Tea', { priceCents: 400, weeklyVolume: 3 }), buildMenuItem('Toast')];
+  const items = [
+    buildMenuItem('Tea', { priceCents: 400, weeklyVolume: 3 }),
+    buildMenuItem('Toast'),
+  ];
 
   expect(calculateVolumeTotals(listPriceLines(items))).toEqual({
     lineCount: 2,

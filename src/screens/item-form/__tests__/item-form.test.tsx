@@ -64,14 +64,14 @@ describe('a new item', () => {
   test('passes its price to its first size', async () => {
     await fillNewItem();
 
-    await pressButton('Add size');
+    await pressButton(/^Add size/);
 
     expect(screen.getByLabelText('Size 1 price')).toHaveDisplayValue('5,50');
   });
 
   test('takes its price back from its last size', async () => {
     await fillNewItem();
-    await pressButton('Add size');
+    await pressButton(/^Add size/);
     await fillField('Size 1 price', '6');
 
     await pressButton('Remove size 1');
@@ -81,9 +81,9 @@ describe('a new item', () => {
 
   test('is saved with its sizes and extras', async () => {
     const { loadItems } = await fillNewItem();
-    await pressButton('Add size');
+    await pressButton(/^Add size/);
     await fillField('Size 1 name', 'Mug');
-    await pressButton('Add extra');
+    await pressButton(/^Add extra/);
     await fillField('Extra 1 name', 'Cream');
     await fillField('Extra 1 price', '0.5');
 
