@@ -81,6 +81,7 @@ test('the sample menu', async ({ app }) => {
   await app.press('Rename menu');
   await app.capture('menu-editor-rename');
   await app.press('Close');
+  await app.press('Menu options');
   await app.press('Delete menu');
   await app.expectText('Deletes 32 items');
   await app.capture('menu-editor-delete-menu');

@@ -59,27 +59,29 @@ export function OptionCard({ form, name, index, currency, onRemove }: OptionCard
             enterKeyHint="done"
           />
         </View>
-        {isVariant ? (
-          <View flex={1}>
-            <FormTextField
-              control={control}
-              name={`${path}.sku`}
-              label="SKU"
-              aria-label={`${title} SKU`}
-              placeholder="Optional"
-              autoCapitalize="none"
-              autoCorrect={false}
+        <XStack flex={1} justifyContent="flex-end">
+          {isVariant ? (
+            <View flex={1}>
+              <FormTextField
+                control={control}
+                name={`${path}.sku`}
+                label="SKU"
+                aria-label={`${title} SKU`}
+                placeholder="Optional"
+                autoCapitalize="none"
+                autoCorrect={false}
+              />
+            </View>
+          ) : null}
+          <View marginTop={REMOVE_BUTTON_OFFSET} marginRight={-space.md}>
+            <IconButton
+              icon="delete-outline"
+              label={`Remove ${title.toLowerCase()}`}
+              variant="plain"
+              onPress={onRemove}
             />
           </View>
-        ) : null}
-        <View marginTop={REMOVE_BUTTON_OFFSET} marginRight={-space.sm}>
-          <IconButton
-            icon="delete-outline"
-            label={`Remove ${title.toLowerCase()}`}
-            variant="plain"
-            onPress={onRemove}
-          />
-        </View>
+        </XStack>
       </XStack>
     </Card>
   );

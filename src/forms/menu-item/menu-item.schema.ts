@@ -7,7 +7,7 @@ import { createParsedRule, createPriceRule, MAX_NAME_LENGTH } from '../rules';
 
 const MAX_DESCRIPTION_LENGTH = 500;
 
-export const VOLUME_MESSAGE = `Enter a whole number up to ${formatNumber(MAX_WEEKLY_VOLUME)}.`;
+const VOLUME_MESSAGE = `Enter a whole number up to ${formatNumber(MAX_WEEKLY_VOLUME)}.`;
 
 interface SchemaContext {
   currency: string;

@@ -22,7 +22,6 @@ function describeDeletion({ itemCount, planCount, photoCount }: MenuOverview): s
 export function MenuOptionsButton({ menu, overview }: { menu: Menu; overview: MenuOverview }) {
   const navigation = useRootNavigation();
   const [overlay, setOverlay] = useState<'options' | 'rename' | 'delete' | null>(null);
-  const showOptions = () => setOverlay('options');
   const closeOverlay = () => setOverlay(null);
 
   const saveName = useDatabaseWrite(
@@ -40,8 +39,8 @@ export function MenuOptionsButton({ menu, overview }: { menu: Menu; overview: Me
 
   return (
     <>
-      <IconButton icon="more-horiz" label="Menu options" onPress={showOptions} />
-      {overlay ? (
+      <IconButton icon="more-horiz" label="Menu options" onPress={() => setOverlay('options')} />
+      {overlay === 'options' ? (
         <Sheet title={menu.name} onClose={closeOverlay}>
           <YStack>
             <ItemSourceRows menu={menu} onLeave={closeOverlay} />
@@ -60,28 +59,28 @@ export function MenuOptionsButton({ menu, overview }: { menu: Menu; overview: Me
               trailing={null}
               onPress={() => setOverlay('delete')}
             />
-            {overlay === 'rename' ? (
-              <MenuNameSheet
-                title="Rename menu"
-                submitLabel="Save name"
-                initialName={menu.name}
-                saveName={saveName}
-                onClose={showOptions}
-              />
-            ) : null}
-            {overlay === 'delete' ? (
-              <ConfirmDialog
-                title={`Delete ${menu.name}?`}
-                message={describeDeletion(overview)}
-                confirmLabel="Delete"
-                isDestructive
-                isBusy={confirmDeletion.isRunning}
-                onConfirm={confirmDeletion.run}
-                onCancel={showOptions}
-              />
-            ) : null}
           </YStack>
         </Sheet>
+      ) : null}
+      {overlay === 'rename' ? (
+        <MenuNameSheet
+          title="Rename menu"
+          submitLabel="Save name"
+          initialName={menu.name}
+          saveName={saveName}
+          onClose={closeOverlay}
+        />
+      ) : null}
+      {overlay === 'delete' ? (
+        <ConfirmDialog
+          title={`Delete ${menu.name}?`}
+          message={describeDeletion(overview)}
+          confirmLabel="Delete"
+          isDestructive
+          isBusy={confirmDeletion.isRunning}
+          onConfirm={confirmDeletion.run}
+          onCancel={closeOverlay}
+        />
       ) : null}
     </>
   );

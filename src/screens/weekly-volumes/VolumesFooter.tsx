@@ -9,7 +9,6 @@ import { listPriceLines } from '@/domain/menu/price-line';
 import { calculateEditedTotals, countInvalidVolumes } from '@/domain/menu/volume-edits';
 import { calculateVolumeTotals, type VolumeTotals } from '@/domain/menu/weekly-volume';
 import { formatWholeMoney } from '@/domain/money';
-import { VOLUME_MESSAGE } from '@/forms/menu-item/menu-item.schema';
 import type { VolumeEditsStore } from '@/stores/volume-edits.store';
 
 function summarizeTotals(totals: VolumeTotals, currency: string) {
@@ -22,7 +21,7 @@ function summarizeTotals(totals: VolumeTotals, currency: string) {
 function summarizeErrors(invalidCount: number) {
   return {
     title: `Check ${formatCount(invalidCount, 'volume')}`,
-    hint: VOLUME_MESSAGE,
+    hint: 'Use whole numbers only',
     titleColor: '$danger',
     hintColor: '$danger',
   } as const;
