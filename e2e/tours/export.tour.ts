@@ -66,7 +66,7 @@ test('export after the menu changed', async ({ app }) => {
   await app.press('Back');
   await app.press(/^All-day menu/);
   await app.press('Add item');
-  await app.fill('Name', 'Scone');
+  await app.fill('Item name', 'Scone');
   await app.fill('Price', '4.50');
   await app.press('Save item');
   await app.press('Export');
