@@ -11,6 +11,12 @@ async function savePlan(app: AppDriver, choice: RegExp) {
   await app.expectText('Start a new plan from this');
 }
 
+/** Captures the screen once the toast of an earlier step has gone. */
+async function captureWithoutToast(app: AppDriver, name: string) {
+  await expect(app.page.getByText(/^(Plan saved\.|Scone added)/)).toBeHidden();
+  await app.capture(name);
+}
+
 async function launchCafe(app: AppDriver) {
   await app.launchWithSamples();
   await app.press(/Wattle Street Café/);
@@ -32,8 +38,8 @@ test('export from a saved plan', async ({ app }) => {
   await launchCafe(app);
   await savePlan(app, /^Up to 50c/);
   await app.press('Export');
-  await app.expectText('in 45 rows');
-  await app.capture('export');
+  await app.expectText('The plan’s old and new prices');
+  await captureWithoutToast(app, 'export');
 
   const downloadPromise = app.page.waitForEvent('download');
   await app.press('Share till CSV');
@@ -55,7 +61,7 @@ test('export with several plans', async ({ app }) => {
   await app.press(/^All-day menu/);
   await app.press('Export');
   await app.expectText('for comparison only');
-  await app.capture('export-comparison-only');
+  await captureWithoutToast(app, 'export-comparison-only');
   await app.press('Change plan');
   await app.capture('export-plan-sheet');
 });
@@ -71,7 +77,7 @@ test('export after the menu changed', async ({ app }) => {
   await app.press('Save item');
   await app.press('Export');
   await app.expectText('The menu has changed');
-  await app.capture('export-outdated');
+  await captureWithoutToast(app, 'export-outdated');
 });
 
 test('export of an empty menu that loads slowly, then fails', async ({ app }) => {
@@ -101,7 +107,7 @@ test('export with long names @extreme', async ({ app }) => {
   await savePlan(app, /^Up to 50c/);
   await app.press('Export');
   await app.expectText('Till CSV');
-  await app.capture('export-extreme');
+  await captureWithoutToast(app, 'export-extreme');
   await app.scrollTo(/^PDF menu$/);
   await app.capture('export-files-extreme');
 });

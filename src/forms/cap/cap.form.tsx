@@ -1,18 +1,33 @@
-import type { Control } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { View, XStack } from 'tamagui';
 
-import { CARD_RAIL_KINDS, RAIL_LABELS } from '@/domain/payment-mix';
+import { SelectField } from '@/components/SelectField';
+import { CARD_RAIL_KINDS, RAIL_LABELS, type CardRailKind } from '@/domain/payment-mix';
 import { FormDateField } from '../date-field';
-import { FormPercentField, FormSelectField, FormTextField } from '../fields';
+import { FormPercentField, FormTextField } from '../fields';
 import { createOptions } from '../options';
 import type { CapFormValues } from './cap.schema';
 
 const RAIL_OPTIONS = createOptions(CARD_RAIL_KINDS, RAIL_LABELS);
 
-export function CapForm({ control }: { control: Control<CapFormValues> }) {
+export function CapForm({ form }: { form: UseFormReturn<CapFormValues> }) {
+  const { control, getFieldState, setValue, trigger } = form;
+  const rail = useWatch({ control, name: 'rail' });
+
+  // The date's error can be a clash with another cap of the previous rail.
+  function handleRailChange(selectedRail: CardRailKind) {
+    setValue('rail', selectedRail, { shouldDirty: true });
+    if (getFieldState('effectiveFrom').invalid) void trigger('effectiveFrom');
+  }
+
   return (
     <>
-      <FormSelectField control={control} name="rail" label="Card type" options={RAIL_OPTIONS} />
+      <SelectField
+        label="Card type"
+        options={RAIL_OPTIONS}
+        value={rail}
+        onChange={handleRailChange}
+      />
       <XStack gap="$md">
         <View flex={1}>
           <FormPercentField control={control} name="percent" label="Cap, of each sale" />

@@ -22,7 +22,7 @@ import { useToday } from '@/hooks/useServices';
 const SECTION_HEADERS: Record<CapStatus, { title: string; hint: string }> = {
   IN_EFFECT: {
     title: 'In effect',
-    hint: 'Where a cap has two forms, the higher at your average sale counts.',
+    hint: 'Of cents and percent, the higher counts.',
   },
   FUTURE: { title: 'Starting later', hint: 'Not counted until the start date.' },
   SUPERSEDED: { title: 'Replaced', hint: 'A newer cap counts instead.' },

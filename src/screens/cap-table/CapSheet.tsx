@@ -54,7 +54,7 @@ interface CapSheetProps {
 }
 
 export function CapSheet({ cap, capRates, onClose }: CapSheetProps) {
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: yupResolver(createCapSchema(capRates.filter(({ id }) => id !== cap?.id))),
     defaultValues: toCapFormValues(cap, useToday()),
   });
@@ -66,16 +66,16 @@ export function CapSheet({ cap, capRates, onClose }: CapSheetProps) {
       onSuccess: onClose,
     },
   );
-  const handleSave = handleSubmit((values) => saveCap.run(toCapRateDraft(values)));
+  const handleSave = form.handleSubmit((values) => saveCap.run(toCapRateDraft(values)));
 
   return (
     <Sheet
       title={cap ? 'Edit cap' : 'New cap'}
       onClose={onClose}
-      hasUnsavedChanges={formState.isDirty}
+      hasUnsavedChanges={form.formState.isDirty}
       footer={<Button label="Save cap" isBusy={saveCap.isRunning} onPress={handleSave} />}
     >
-      <CapForm control={control} />
+      <CapForm form={form} />
       {cap ? <DeleteCapButton cap={cap} onDeleted={onClose} /> : null}
     </Sheet>
   );

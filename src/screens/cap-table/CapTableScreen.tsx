@@ -7,6 +7,7 @@ import { QueryScreen } from '@/components/QueryView';
 import { Screen, ScreenHeader } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenFooter } from '@/components/ScreenFooter';
+import { Text } from '@/components/Text';
 import { isCapTableEdited, listCapRates } from '@/database/cap.repository';
 import type { CapRate } from '@/domain/routing/cap';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -39,12 +40,15 @@ export function CapTableScreen() {
               </EmptyState>
             ) : (
               <>
-                <Notice title="Check these at rba.gov.au.">
-                  A cap limits interchange, the part of a fee that goes to your customer’s bank. The
-                  defaults are Australian, exclude GST and come from reports of the Reserve Bank’s
-                  March 2026 decision.
-                </Notice>
+                <Text color="$textMuted">
+                  A cap limits interchange: the part of a card fee that goes to your customer’s
+                  bank.
+                </Text>
                 <CapList capRates={capRates} onEdit={(cap) => setSheet({ cap })} />
+                <Notice title="Check these at rba.gov.au.">
+                  The default caps are Australian, exclude GST and come from reports of the Reserve
+                  Bank’s March 2026 decision.
+                </Notice>
                 {isEdited ? <RestoreCapsButton /> : null}
               </>
             )}

@@ -19,7 +19,7 @@ export function TillCsvCard({ menuId, plan, fileSharing }: TillCsvCardProps) {
     <FileCard icon="point-of-sale" title="Till CSV" purpose="For updating the prices in your till">
       {plan ? (
         <ShareRow
-          contents={`The plan’s old and new prices, in ${formatCount(plan.lineCount, 'row')}`}
+          contents="The plan’s old and new prices"
           accessibilityLabel="Share till CSV"
           isPrimary
           isBusy={fileSharing.busyKind === 'TILL_CSV'}

@@ -34,12 +34,6 @@ export function ExportFiles({ venue, menu, plans, initialPlanId }: ExportFilesPr
 
   return (
     <ScreenBody>
-      {comparisonPlanCount > 0 ? (
-        <ComparisonOnlyNotice
-          planCount={comparisonPlanCount}
-          isRequested={requestedPlan !== undefined && requestedPlan !== plan}
-        />
-      ) : null}
       {plan ? (
         <>
           <PlanCard
@@ -50,6 +44,12 @@ export function ExportFiles({ venue, menu, plans, initialPlanId }: ExportFilesPr
           />
           <OutdatedPlanNotice menu={menu} planId={plan.id} />
         </>
+      ) : null}
+      {comparisonPlanCount > 0 ? (
+        <ComparisonOnlyNotice
+          planCount={comparisonPlanCount}
+          isRequested={requestedPlan !== undefined && requestedPlan !== plan}
+        />
       ) : null}
       <TillCsvCard menuId={menu.id} plan={plan} fileSharing={fileSharing} />
       <PdfCard

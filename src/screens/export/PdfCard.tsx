@@ -49,7 +49,7 @@ export function PdfCard({ menu, plan, isPlanRequested, fileSharing }: PdfCardPro
       ) : null}
       <TextField
         label="Footer line (optional)"
-        placeholder="10% surcharge on weekends"
+        hint="Ends the menu: a weekend surcharge notice, say."
         maxLength={MAX_FOOTER_LINE_LENGTH}
         enterKeyHint="done"
         value={footerLine}

@@ -7,9 +7,9 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { formatMoney, formatWholeMoney } from '@/domain/money';
-import { RAIL_LABELS } from '@/domain/payment-mix';
+import { RAIL_LABELS, type PaymentMix } from '@/domain/payment-mix';
 import { formatPercent } from '@/domain/percent';
-import type { RailSaving } from '@/domain/routing/savings';
+import { areCapsCounted, type RailSaving } from '@/domain/routing/savings';
 import type { Venue } from '@/domain/venue';
 
 function describeCap({ capRatePct }: RailSaving, { acquirerMarginPct }: Venue): string {
@@ -44,11 +44,11 @@ function RateRow({ rail, venue }: { rail: RailSaving; venue: Venue }) {
         </XStack>
       </XStack>
       <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$sm">
-        <Text variant="hint">{describeCap(rail, venue)}</Text>
+        {areCapsCounted(venue) ? <Text variant="hint">{describeCap(rail, venue)}</Text> : null}
         {isLowered ? (
           <Tag
             tone="success"
-            label={`Saves ${formatWholeMoney(rail.yearlyCapSavingCents, venue.currency)}`}
+            label={`${formatWholeMoney(rail.yearlyCapSavingCents, venue.currency)} a year`}
           />
         ) : null}
         {isWithinCap ? <Tag tone="textMuted" label="Already within" /> : null}
@@ -60,14 +60,24 @@ function RateRow({ rail, venue }: { rail: RailSaving; venue: Venue }) {
   );
 }
 
+interface RateTableProps {
+  rails: readonly RailSaving[];
+  venue: Venue;
+  mix: PaymentMix;
+}
+
 /** Lists each rail that has sales, with its rate now and modelled. */
-export function RateTable({ rails, venue }: { rails: readonly RailSaving[]; venue: Venue }) {
+export function RateTable({ rails, venue, mix }: RateTableProps) {
   const isModelled = rails.some((rail) => rail.yearlyCapSavingCents > 0);
+  const averageSale = formatMoney(mix.averageTransactionCents, venue.currency);
+  const capHint = rails.some((rail) => rail.capRatePct !== null)
+    ? ` A cap in cents is worked out on your ${averageSale} average sale.`
+    : '';
   return (
     <>
       <SectionHeader
         title={isModelled ? 'Your rates, now and with the caps' : 'Your rates'}
-        hint={`Of each card type’s sales.${isModelled ? ' Savings are for a year.' : ''}`}
+        hint={`Of each card type’s sales.${capHint}`}
       />
       <ListCard>
         {rails

@@ -8,13 +8,13 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { SwitchRow } from '@/components/SwitchRow';
 import { getVenue, updateRoutingSettings } from '@/database/venue.repository';
 import type { PaymentMix } from '@/domain/payment-mix';
-import type { Savings } from '@/domain/routing/savings';
+import { areCapsCounted, type Savings } from '@/domain/routing/savings';
 import type { RoutingSettings, Venue } from '@/domain/venue';
 import { DualNetworkShareSheet, MarginSheet } from '@/forms/routing/routing.form';
 import { useDatabaseWrite } from '@/hooks/useDatabaseWrite';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { RateTable } from './RateTable';
-import { PRICING_PLAN_NOTES } from './saving-messages';
+import { describePricingPlan, PRICING_PLAN_TITLES } from './saving-messages';
 import { SavingResult } from './SavingResult';
 import { SettingsCard } from './SettingsCard';
 
@@ -38,7 +38,6 @@ export function RoutingReport({ venue, mix, savings, onOpenPayments }: RoutingRe
     { errorMessage: 'That change could not be saved. Try again.', onSuccess: closeSheet },
   );
   const sheetProps = { settings: venue, saveSettings, onClose: closeSheet };
-  const planNote = PRICING_PLAN_NOTES[mix.pricingPlan];
 
   function getNextStep() {
     if (savings.caps.reason === 'NO_MARGIN') {
@@ -68,8 +67,8 @@ export function RoutingReport({ venue, mix, savings, onOpenPayments }: RoutingRe
             />
           </ListCard>
         ) : null}
-        <Notice icon="account-balance" title={planNote.title}>
-          {planNote.text}
+        <Notice icon="account-balance" title={PRICING_PLAN_TITLES[mix.pricingPlan]}>
+          {describePricingPlan(mix.pricingPlan, areCapsCounted(venue))}
         </Notice>
         {mix.isEstimate ? (
           <Notice
@@ -84,7 +83,9 @@ export function RoutingReport({ venue, mix, savings, onOpenPayments }: RoutingRe
             Your own shares give a better figure.
           </Notice>
         ) : null}
-        {savings.rails.length > 0 ? <RateTable rails={savings.rails} venue={venue} /> : null}
+        {savings.rails.length > 0 ? (
+          <RateTable rails={savings.rails} venue={venue} mix={mix} />
+        ) : null}
         <SettingsCard
           settings={venue}
           onEditMargin={() => setOpenSheet('MARGIN')}

@@ -37,7 +37,7 @@ export function SettingsCard({ settings, ...handlers }: SettingsCardProps) {
       <ListCard>
         <ListRow
           title="Provider’s margin"
-          subtitle="All you pay on top of the bank’s interchange fee, of card sales."
+          subtitle="The share of card sales you pay on top of the bank’s part of the fee."
           trailing={<EditableValue text={marginText} />}
           onPress={handlers.onEditMargin}
         />

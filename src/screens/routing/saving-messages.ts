@@ -27,25 +27,26 @@ const ROUTING_MESSAGES: Record<RoutingSavingReason, string> = {
   NO_SALES_TO_MOVE: 'You have no dual-network sales on the dearer of eftpos and debit.',
 };
 
-export const PRICING_PLAN_NOTES: Record<PricingPlan, { title: string; text: string }> = {
-  BLENDED: {
-    title: 'You are on a blended plan.',
-    text: 'It passes on no cap cut by itself, so any saving is worth asking for.',
-  },
-  FLAT: {
-    title: 'You are on a flat rate.',
-    text: 'It stays the same when your provider’s costs fall, so any saving is worth asking for.',
-  },
-  IC_PLUS: {
-    title: 'You are on interchange-plus.',
-    text: 'The cap cuts should have come off by themselves. If you still pay more, ask why.',
-  },
+export const PRICING_PLAN_TITLES: Record<PricingPlan, string> = {
+  BLENDED: 'You are on a blended plan.',
+  FLAT: 'You are on a flat rate.',
+  IC_PLUS: 'You are on interchange-plus.',
 };
+
+/** What `pricingPlan` means for the saving. */
+export function describePricingPlan(pricingPlan: PricingPlan, areCapsCounted: boolean): string {
+  if (pricingPlan !== 'IC_PLUS') {
+    return 'Lower bank fees don’t reach you by themselves, so any saving is worth asking for.';
+  }
+  return areCapsCounted
+    ? 'The cap cuts should have come off by themselves. If you still pay more, ask why.'
+    : 'Once routing is on, its saving reaches you by itself.';
+}
 
 export function describeCapSaving({ caps }: Savings): string {
   return caps.reason
     ? CAP_MESSAGES[caps.reason]
-    : 'What you pay above the caps on banks’ fees, plus your provider’s margin.';
+    : 'The bank’s part of each fee is capped. You pay this much beyond the caps and your provider’s margin.';
 }
 
 export function describeRoutingSaving({ caps, routing }: Savings): string {
@@ -56,7 +57,7 @@ export function describeRoutingSaving({ caps, routing }: Savings): string {
   const [fromLabel, toLabel] = [routing.fromRail, routing.toRail].map(({ kind }) =>
     RAIL_LABELS[kind].toLowerCase(),
   );
-  return `Your terminal sends ${fromLabel} sales through ${toLabel}, which costs you less.`;
+  return `If your terminal sent ${fromLabel} sales through ${toLabel}, which costs you less.`;
 }
 
 /** The sentence under the total. */
@@ -67,7 +68,7 @@ export function describeTotal({ caps, routing }: Savings): string {
   if (caps.reason === null) return 'If your provider passes on the caps.';
   if (caps.reason === 'NO_MARGIN') {
     const routingSentence = routing.reason === null ? 'From least-cost routing alone. ' : '';
-    return `${routingSentence}Add your provider’s margin to see what the caps could save.`;
+    return `${routingSentence}Add your provider’s margin to count the caps.`;
   }
   if (routing.reason === null) return 'If your provider turns on least-cost routing.';
   if (routing.reason === 'NO_CARD_SALES') return 'This venue has no card sales to estimate from.';

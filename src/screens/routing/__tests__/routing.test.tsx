@@ -49,7 +49,7 @@ describe('Routing', () => {
 
     await expectText('1.25%');
     await expectText('0.73%');
-    await expectText('Saves $4,523');
+    await expectText('$4,523 a year');
   });
 
   test('shows the working', async () => {
@@ -135,6 +135,7 @@ describe('Routing', () => {
     [/on a blended plan/, { mix: { pricingPlan: 'BLENDED' } }],
     [/on a flat rate/, { mix: { pricingPlan: 'FLAT' } }],
     [/should have come off/, { mix: { pricingPlan: 'IC_PLUS' } }],
+    [/its saving reaches you/, { details: { mode: 'GENERAL' }, mix: { pricingPlan: 'IC_PLUS' } }],
     [/card split is an estimate/, { mix: { isEstimate: true } }],
     [/so routing adds nothing/, { settings: { acquirerMarginPct: 0.1 } }],
     [/No saving found/, { settings: { acquirerMarginPct: 2, isRoutingEnabled: true } }],
@@ -180,7 +181,7 @@ describe('Cap table', () => {
     await pressButton('Save cap');
     await pressButton('Back');
 
-    await expectText('Saves $2,809');
+    await expectText('$2,809 a year');
   });
 
   test('stores every field of a new cap', async () => {
@@ -218,6 +219,16 @@ describe('Cap table', () => {
     await pressButton('Save cap');
 
     await expectText('This card type already has a cap from that date.');
+  });
+
+  test('clears the date’s error once the card type changes', async () => {
+    await openCapTable();
+    await fillCreditCap('1 Oct 2026');
+    await pressButton('Save cap');
+
+    await selectOption('Card type', 'Amex');
+
+    await expectText('Thu 1 October 2026');
   });
 
   test('keeps the table and the typed cap when the save fails partway', async () => {
