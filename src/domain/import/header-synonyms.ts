@@ -66,7 +66,7 @@ const CURRENCY_OR_TAX_SUFFIX =
 const PRICE_WORD = /price|preis|prix|precio|preço|prezzo/i;
 const MEASURE_KEY = /^\d+(?:oz|ml|inch|cm)$/;
 
-export interface HeaderMatch {
+interface HeaderMatch {
   field: ImportField;
   /** Lower is better. */
   rank: number;

@@ -90,10 +90,9 @@ export function guessMapping(columns: readonly Column[]): ColumnMapping {
 
   // `Regular price` is the price when it stands alone, and a size beside `Large price`.
   if (findColumn('sizePrices')) {
-    const sizeColumns = filledColumns.filter((column) => isSizeHeader(column.header));
-    if (sizeColumns.some(({ samples }) => samples.some(isPriceCell))) {
-      assign('sizePrices', sizeColumns);
-    }
+    const holdsSizePrices = ({ header, samples }: Column) =>
+      isSizeHeader(header) && samples.some(isPriceCell);
+    assign('sizePrices', filledColumns.filter(holdsSizePrices));
   }
 
   const variantColumn = findColumn('variant');

@@ -16,7 +16,7 @@ import {
 } from './skip-reason';
 import type { Table } from './table';
 
-export interface LabelledPrice {
+interface LabelledPrice {
   /** Empty for a price that is not a variant's. */
   label: string;
   priceCents: number;
@@ -83,17 +83,35 @@ function parseVolumeCell(cell: Cell): number | null {
 /** Returns the price in `cell`, or null after setting `row.skipReason`. */
 function parsePriceCell(cell: Cell, row: ParsedRow, context: RowContext): number | null {
   const amountCents = parseAmountCell(cell);
-  if (amountCents === null) row.skipReason ??= describeInvalidPrice(getCellText(cell));
-  else if (amountCents > MAX_PRICE_CENTS) row.skipReason ??= describeExcessivePrice(String(cell));
-  else if (!context.usesDecimalPoint && hasAmbiguousComma(cell)) {
-    row.skipReason ??= describeAmbiguousPrice(String(cell));
-  } else return amountCents;
+  const isAmbiguous = !context.usesDecimalPoint && hasAmbiguousComma(cell);
+  if (amountCents !== null && amountCents <= MAX_PRICE_CENTS && !isAmbiguous) return amountCents;
+
+  const text = getCellText(cell);
+  if (amountCents === null) row.skipReason ??= describeInvalidPrice(text);
+  else if (isAmbiguous) row.skipReason ??= describeAmbiguousPrice(text);
+  else row.skipReason ??= describeExcessivePrice(text);
   return null;
 }
 
 function addPrice(row: ParsedRow, label: string, cell: Cell, context: RowContext) {
   const priceCents = cell === undefined ? null : parsePriceCell(cell, row, context);
   if (priceCents !== null) row.prices.push({ label, priceCents });
+}
+
+function addExtraPrice(row: ParsedRow, cell: Cell, context: RowContext) {
+  const priceCents = cell === undefined ? null : parsePriceCell(cell, row, context);
+  if (row.extraLabel !== '') {
+    row.extraPriceCents = priceCents;
+    if (cell === undefined) row.skipReason ??= SKIP_REASONS.extraWithoutPrice;
+  } else if (priceCents !== null && priceCents > 0) {
+    row.skipReason ??= SKIP_REASONS.extraWithoutName;
+  }
+}
+
+function addVolume(row: ParsedRow, cell: Cell) {
+  const weeklyVolume = parseVolumeCell(cell);
+  if (weeklyVolume === null) row.skipReason ??= describeInvalidVolume(getCellText(cell));
+  else row.weeklyVolume = weeklyVolume;
 }
 
 function parseRow({ rowNumber, cells }: Row, previousName: string, context: RowContext): ParsedRow {
@@ -134,19 +152,8 @@ function parseRow({ rowNumber, cells }: Row, previousName: string, context: RowC
   for (const { index, label } of context.sizeColumns) {
     addPrice(row, joinLabels([row.variantLabel, label]), getAmountCell(cells, index), context);
   }
-
-  if (extraPriceCell !== undefined) {
-    const priceCents = parsePriceCell(extraPriceCell, row, context);
-    if (row.extraLabel !== '') row.extraPriceCents = priceCents;
-    else if (priceCents !== 0) row.skipReason ??= SKIP_REASONS.extraWithoutName;
-  } else if (row.extraLabel !== '') {
-    row.skipReason ??= SKIP_REASONS.extraWithoutPrice;
-  }
-
-  const volumeCell = getAmountCell(cells, mapping.weeklyVolume[0]);
-  const weeklyVolume = parseVolumeCell(volumeCell);
-  if (weeklyVolume === null) row.skipReason ??= describeInvalidVolume(String(volumeCell));
-  else row.weeklyVolume = weeklyVolume;
+  addExtraPrice(row, extraPriceCell, context);
+  addVolume(row, getAmountCell(cells, mapping.weeklyVolume[0]));
   return row;
 }
 

@@ -3,7 +3,7 @@ import type { WorkSheet } from 'xlsx';
 import { createTextCell, type Cell, type Row } from './cell';
 
 /** One way to see a file as rows: a sheet of a workbook, or a text file split at one delimiter. */
-export interface Grid {
+interface Grid {
   /** The sheet's or the delimiter's name. */
   name: string;
   /** Enough rows to find the header in. */

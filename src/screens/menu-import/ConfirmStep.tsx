@@ -18,7 +18,7 @@ import { CountsCard } from './CountsCard';
 
 const TARGET_LABELS: Record<ImportMode, string> = {
   NEW: 'Into a new menu',
-  APPEND: 'Added to this menu',
+  APPEND: 'Adding to this menu',
   REPLACE: 'Replacing this menu',
 };
 

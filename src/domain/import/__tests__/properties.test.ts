@@ -1,5 +1,5 @@
-import { buildItem } from '@dev/samples/builders';
 import fc from 'fast-check';
+import { buildItem } from '@dev/samples/builders';
 
 import { writeMenuCsv } from '../../export/menu-csv';
 import { MAX_WEEKLY_VOLUME } from '../../menu/menu';

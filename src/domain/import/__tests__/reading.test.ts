@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { CAFE_MENU_ITEMS } from '@dev/samples/cafe-menu';
 import { CFB, utils } from 'xlsx';
+import { CAFE_MENU_ITEMS } from '@dev/samples/cafe-menu';
 
 import { applyLayout, openImportFile } from '../import-file';
 import { guessLayout, NO_HEADER_ROW } from '../layout';
