@@ -17,6 +17,7 @@ h2 {
   font-size: 11pt;
   font-weight: bold;
   letter-spacing: 0.18em;
+  overflow-wrap: anywhere;
   text-transform: uppercase;
 }
 h2::after { content: ''; flex: 1; margin-left: 10pt; border-top: 0.75pt solid #0b5f58; }
@@ -44,7 +45,7 @@ h3 { font-size: inherit; }
   letter-spacing: 0.04em;
   text-transform: uppercase;
 }
-.labels span, .sizes .price + .price { flex: none; width: 68pt; text-align: right; }
+.labels span, .sizes .price + .price { flex: none; width: 78pt; text-align: right; }
 
 footer {
   margin-top: 24pt;

@@ -21,7 +21,7 @@ export type RoutingSavingReason =
   MissingInputReason | 'ALREADY_ENABLED' | 'NO_DEBIT_RATES' | 'EQUAL_COSTS' | 'NO_SALES_TO_MOVE';
 
 /** A saving above 0, or the reason why it is 0 or (`yearlyCents` null) cannot be estimated. */
-export type Saving<Reason, Details = unknown> =
+type Saving<Reason, Details = unknown> =
   ({ yearlyCents: number; reason: null } & Details) | { yearlyCents: 0 | null; reason: Reason };
 
 export interface RailSaving {
@@ -39,7 +39,7 @@ export interface RailSaving {
   yearlyCapSavingCents: number;
 }
 
-export interface RoutingMove {
+interface RoutingMove {
   fromRail: RailSaving;
   toRail: RailSaving;
   yearlyMovedSalesCents: number;

@@ -49,7 +49,7 @@ export function PdfCard({ menu, plan, isPlanRequested, fileSharing }: PdfCardPro
       ) : null}
       <TextField
         label="Footer line (optional)"
-        hint="Ends the menu: a weekend surcharge notice, say."
+        hint="For example, a weekend surcharge notice."
         maxLength={MAX_FOOTER_LINE_LENGTH}
         enterKeyHint="done"
         value={footerLine}
