@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Modal, StyleSheet, View as NativeView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
@@ -15,20 +23,15 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/**
- * The base of sheets and dialogs, shown for as long as it is mounted. iOS presents one modal from
- * each parent, so an overlay that opens above another must be rendered inside it.
- */
-export function Overlay({ label, placement, onClose, children }: OverlayProps) {
+/** Adds or updates the layer with `layerId` in the enclosing modal; null removes it. */
+type SetLayer = (layerId: string, layer: OverlayProps | null) => void;
+
+const LayerContext = createContext<SetLayer | null>(null);
+
+function Layer({ placement, onClose, isCovered, children }: OverlayProps & { isCovered: boolean }) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <NativeView aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
       <EnterTransition style={StyleSheet.absoluteFill}>
         <View aria-hidden flex={1} backgroundColor="$scrim" onPress={() => onClose()} />
       </EnterTransition>
@@ -41,8 +44,59 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps) {
           {children}
         </EnterTransition>
       </KeyboardAvoidingView>
+    </NativeView>
+  );
+}
+
+function ModalOverlay(props: OverlayProps) {
+  const [nestedLayers, setNestedLayers] = useState<ReadonlyMap<string, OverlayProps>>(new Map());
+  const setLayer = useCallback<SetLayer>((layerId, layer) => {
+    setNestedLayers((previousLayers) => {
+      const layers = new Map(previousLayers);
+      if (layer) layers.set(layerId, layer);
+      else layers.delete(layerId);
+      return layers;
+    });
+  }, []);
+  const topLayer = [...nestedLayers.values()].at(-1) ?? props;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={topLayer.label}
+      onRequestClose={topLayer.onClose}
+    >
+      <LayerContext value={setLayer}>
+        <Layer {...props} isCovered={props !== topLayer} />
+        {[...nestedLayers].map(([layerId, layer]) => (
+          <Layer key={layerId} {...layer} isCovered={layer !== topLayer} />
+        ))}
+      </LayerContext>
       <ToastHost edge="top" />
     </Modal>
+  );
+}
+
+function NestedOverlay({ layer, setLayer }: { layer: OverlayProps; setLayer: SetLayer }) {
+  const layerId = useId();
+  useLayoutEffect(() => setLayer(layerId, layer), [setLayer, layerId, layer]);
+  useLayoutEffect(() => () => setLayer(layerId, null), [setLayer, layerId]);
+  return null;
+}
+
+/**
+ * The base of sheets and dialogs, shown for as long as it is mounted. An overlay that opens above
+ * another must be rendered inside it. It then becomes a layer of the same native modal, because
+ * iOS can leave the lower of two modals on screen when both close at once.
+ */
+export function Overlay(props: OverlayProps) {
+  const setLayer = use(LayerContext);
+  return setLayer ? (
+    <NestedOverlay layer={props} setLayer={setLayer} />
+  ) : (
+    <ModalOverlay {...props} />
   );
 }
 
