@@ -1,19 +1,21 @@
 import '@kayahr/text-encoding/encodings/windows-1252';
 
 import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+import { strFromU8 } from 'fflate';
 import isUtf8 from 'isutf8';
 import { read, type ParsingOptions } from 'xlsx';
 
-import { hasSignature, toBinaryString } from './bytes';
 import type { Row } from './cell';
 import { HEADER_SEARCH_ROW_COUNT } from './limits';
 import { ImportRefusalError } from './refusal';
-import { checkFileSize, checkTextSize, checkZipSize } from './size-check';
+import { repackWorkbook } from './repack-workbook';
+import { checkFileSize, checkTextSize } from './size-check';
 import { listSheetRows, type Spreadsheet } from './spreadsheet';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-const UTF_16_SIGNATURE = [0xff, 0xfe];
+const UTF_16_LE_SIGNATURE = [0xff, 0xfe];
+const UTF_16_BE_SIGNATURE = [0xfe, 0xff];
 
 const DELIMITERS = [
   { name: 'Commas', character: ',' },
@@ -68,7 +70,7 @@ function splitText(text: string, parse: (text: string, delimiter: string) => Row
 
 /** Given a `Uint8Array`, xlsx would use the global `TextDecoder`, which lacks UTF-16 on Hermes. */
 function readUtf16Text(bytes: Uint8Array): Spreadsheet {
-  return splitText(toBinaryString(bytes), (text, delimiter) =>
+  return splitText(strFromU8(bytes, true), (text, delimiter) =>
     parseRows(text, { type: 'binary', FS: delimiter }),
   );
 }
@@ -85,13 +87,16 @@ function readText(bytes: Uint8Array): Spreadsheet {
 }
 
 function readBySignature(bytes: Uint8Array): Spreadsheet {
-  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return readWorkbook(bytes);
-  if (hasSignature(bytes, ZIP_SIGNATURE)) {
-    checkZipSize(bytes);
-    return readWorkbook(bytes);
-  }
+  const hasSignature = (signature: number[]) =>
+    signature.every((byte, index) => bytes[index] === byte);
+  if (hasSignature(COMPOUND_FILE_SIGNATURE)) return readWorkbook(bytes);
+  if (hasSignature(ZIP_SIGNATURE)) return readWorkbook(repackWorkbook(bytes));
   checkTextSize(bytes);
-  return hasSignature(bytes, UTF_16_SIGNATURE) ? readUtf16Text(bytes) : readText(bytes);
+  if (hasSignature(UTF_16_LE_SIGNATURE)) return readUtf16Text(bytes);
+  // xlsx reads only little-endian UTF-16, so each pair of bytes is swapped.
+  if (hasSignature(UTF_16_BE_SIGNATURE))
+    return readUtf16Text(bytes.map((_, index) => bytes[index ^ 1] ?? 0));
+  return readText(bytes);
 }
 
 /** Judges a file by its content, never its name. Throws only `ImportRefusalError`. */

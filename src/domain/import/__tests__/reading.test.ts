@@ -44,6 +44,7 @@ test.each([
   ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${joinRows(',')}`)],
   ['Latin-1', Buffer.from(joinRows(','), 'latin1')],
   ['UTF-16 with tabs', Buffer.from(`\ufeff${joinRows('\t', '\r\n')}`, 'utf16le')],
+  ['big-endian UTF-16', Buffer.from(`\ufeff${joinRows('\t')}`, 'utf16le').swap16()],
   ['UTF-16 with semicolons', Buffer.from(`\ufeff${joinRows(';')}`, 'utf16le')],
   ['semicolons', Buffer.from(joinRows(';'))],
   ['tabs', Buffer.from(joinRows('\t'))],
