@@ -6,7 +6,7 @@ import { queryRequiredRow } from './rows';
 const SUMMARY_COLUMNS = `
   menus.id, name, (SELECT count(*) FROM menu_items WHERE menu_id = menus.id) AS itemCount,
   count(plans.id) AS planCount, max(created_at) AS lastPlanCreatedAt,
-  max(applied_at) AS repricedAt`;
+  repriced_at AS repricedAt`;
 
 export function listMenuSummaries(transaction: Transaction, venueId: string) {
   return transaction.query<MenuSummary>(

@@ -19,7 +19,8 @@ export async function openDatabase(
   dependencies: DatabaseDependencies,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Database> {
-  await connection.executeScript('PRAGMA foreign_keys = ON');
+  // `secure_delete` overwrites deleted rows, which would otherwise stay in the file's free pages.
+  await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   const { user_version: storedVersion } = await queryRequiredRow<{ user_version: number }>(
     connection,
     'PRAGMA user_version',

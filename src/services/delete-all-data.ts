@@ -1,5 +1,5 @@
 import { restoreDefaultCapRates } from '@/database/cap.repository';
-import { vacuumDatabase } from '@/database/storage.repository';
+
 import { deleteAllVenues } from '@/database/venue.repository';
 import type { StartedServices } from './start-services';
 
@@ -13,7 +13,6 @@ export async function deleteAllData({ database, photos, preferences, sharing }: 
     await restoreDefaultCapRates(transaction);
   });
   const results = await Promise.allSettled([
-    vacuumDatabase(database),
     photos.deleteFilesExcept([]),
     sharing.deleteTemporaryFiles(),
     preferences.clear(),

@@ -2,6 +2,7 @@ import { SAMPLE_CANDIDATES } from '@dev/samples/photo-candidates';
 import { insertSampleVenue } from '@dev/samples/sample-venue';
 import { CAFE_PAYMENT_MIX, SAMPLE_CAFE } from '@dev/samples/venues';
 
+import { saveBrief } from '@/database/brief.repository';
 import { saveCapRates } from '@/database/cap.repository';
 import { listMenuItems } from '@/database/menu-item.repository';
 import { finishPriceReview, insertPriceReview } from '@/database/photo.repository';
@@ -42,9 +43,11 @@ export async function fillEveryTable(transaction, fileName) {
   const photoId = await insertPriceReview(transaction, { venueId, fileName, candidates });
   await finishPriceReview(transaction, photoId, { menuId, category: '' });
   await saveCapRates(transaction, DEFAULT_CAP_RATES);
-  await transaction.execute(
-    'INSERT INTO briefs (venue_id, draft_text, sections_json, updated_at) VALUES (?, ?, ?, ?)',
-    [venueId, 'Please review our rate.', '[]', transaction.timestamp],
-  );
+  await saveBrief(transaction, venueId, {
+    generatedText: 'Please review our fees.',
+    draftText: 'Please review our rate.',
+    polishedText: null,
+    sections: ['EFFECTIVE_RATE'],
+  });
   return { venueId, menuId };
 }
