@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { test, type AppDriver } from '../support/app-driver';
+import { chooseFile } from '../support/menu-file';
 
 const CAFE_CSV = readFileSync('test/fixtures/sample-cafe-menu.csv', 'utf8');
 
@@ -18,12 +19,6 @@ const UNKNOWN_HEADERS_CSV =
 
 /** The preview's SQLite runs as WebAssembly over the browser's storage, which is slow to write. */
 const LARGE_WRITE_TIMEOUT_MS = 90_000;
-
-async function chooseFile(app: AppDriver, name: string, text: string) {
-  const chooserPromise = app.page.waitForEvent('filechooser');
-  await app.press(/^Choose (another )?file$/);
-  await (await chooserPromise).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
 
 async function openImport(app: AppDriver) {
   await app.launchWithSamples();

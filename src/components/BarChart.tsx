@@ -32,7 +32,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }) {
               </Text>
             ) : null}
           </YStack>
-          <View flex={6} aria-hidden>
+          <View flex={7} aria-hidden>
             <Svg width="100%" height={size.bar}>
               <Rect {...shape} width="100%" fill={resolveColor('$surfaceMuted')} />
               {bar.value > 0 ? (

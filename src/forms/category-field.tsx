@@ -5,7 +5,9 @@ import { ChipGroup } from '@/components/ChipGroup';
 import { resolveCategory, suggestCategories } from '@/domain/menu/category';
 import { FormTextField, type Binding } from './fields';
 
-export function FormCategoryField<Values extends FieldValues>(props: Binding<Values> & { categories: readonly string[] }) {
+export function FormCategoryField<Values extends FieldValues>(
+  props: Binding<Values> & { categories: readonly string[] },
+) {
   const { control, name, categories } = props;
   const { field } = useController({ control, name });
   const text: string = field.value;
@@ -16,7 +18,9 @@ export function FormCategoryField<Values extends FieldValues>(props: Binding<Val
         control={control}
         name={name}
         label="Category"
-        placeholder={suggestions.length > 0 ? 'Pick one or type your own' : 'Optional, such as Coffee'}
+        placeholder={
+          suggestions.length > 0 ? 'Pick one or type your own' : 'Optional, such as Coffee'
+        }
       />
       {suggestions.length > 0 ? (
         <ChipGroup

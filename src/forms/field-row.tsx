@@ -4,13 +4,19 @@ import { View, XStack } from 'tamagui';
 
 import { size } from '@/theme/tokens';
 
+interface FieldRowProps {
+  /** Fits three short fields on a narrow screen. */
+  isDense?: boolean;
+  children: ReactNode;
+}
+
 /** Lays out fields in equal columns, which wrap at large text sizes before a field clips. */
-export function FieldRow({ children }: { children: ReactNode }) {
+export function FieldRow({ isDense, children }: FieldRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
-    <XStack flexWrap="wrap" gap="$md">
+    <XStack flexWrap="wrap" gap={isDense ? '$sm' : '$md'}>
       {Children.map(children, (field) => (
-        <View flexGrow={1} flexBasis={size.columnWide * fontScale}>
+        <View flexGrow={1} flexBasis={(isDense ? size.columnDense : size.columnWide) * fontScale}>
           {field}
         </View>
       ))}

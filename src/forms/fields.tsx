@@ -5,7 +5,7 @@ import { SwitchRow, type SwitchRowProps } from '@/components/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { getCurrencySymbol } from '@/domain/money';
 
-interface Binding<Values extends FieldValues> {
+export interface Binding<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
 }

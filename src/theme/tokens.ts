@@ -135,6 +135,7 @@ export const size = {
   tabBar: 64,
   column: 64,
   discLarge: 88,
+  columnDense: 88,
   columnWide: 96,
   skeletonCard: 144,
   chart: 144,

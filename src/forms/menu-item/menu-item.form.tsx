@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { SectionHeader } from '@/components/SectionHeader';
 import { size } from '@/theme/tokens';
 import { FormMoneyField, FormTextField } from '../fields';
-import { CategoryField } from './CategoryField';
+import { FormCategoryField } from '../category-field';
 import { BLANK_OPTION } from './menu-item.mapping';
 import type { MenuItemFormValues, OptionFormValues } from './menu-item.schema';
 import { getNextKeyProps } from './next-key';
@@ -76,7 +76,7 @@ export function MenuItemForm({ form, currency, categories, isNew }: MenuItemForm
             </View>
           </XStack>
         )}
-        <CategoryField form={form} categories={categories} />
+        <FormCategoryField control={control} name="category" categories={categories} />
       </Card>
       <OptionList
         form={form}

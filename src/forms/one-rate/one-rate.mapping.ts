@@ -5,12 +5,17 @@ import { formatDecimalRate, parsePercent } from '@/domain/percent';
 import { parseValidated } from '../rules';
 import type { OneRateFormValues } from './one-rate.schema';
 
-export function toOneRateFormValues(
-  ratePct: number | undefined,
-  averageTransactionCents: number | undefined,
-): OneRateFormValues {
+export interface KnownFigures {
+  effectiveRatePct: number;
+  averageTransactionCents: number;
+}
+
+export function toOneRateFormValues({
+  effectiveRatePct,
+  averageTransactionCents,
+}: Partial<KnownFigures>): OneRateFormValues {
   return {
-    rate: ratePct === undefined ? '' : formatDecimalRate(ratePct),
+    rate: effectiveRatePct === undefined ? '' : formatDecimalRate(effectiveRatePct),
     cashShare: '',
     averageTransaction:
       averageTransactionCents === undefined ? '' : formatDecimalAmount(averageTransactionCents),

@@ -1,5 +1,5 @@
-import { Children, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+
 import { View, XStack } from 'tamagui';
 
 import { Card } from '@/components/Card';
@@ -7,16 +7,14 @@ import { Text } from '@/components/Text';
 import { RAIL_LABELS, type CardRailKind, type RailKind } from '@/domain/payment-mix';
 import type { Venue } from '@/domain/venue';
 import { RAIL_COLORS } from '@/theme/colors';
-import { size, space } from '@/theme/tokens';
+
+import { FieldRow } from '../field-row';
 import { FormMoneyField, FormPercentField, FormSwitchRow } from '../fields';
 import type { PaymentMixFormApi } from './usePaymentMixForm';
 
-/** Multiplied by the text scale, so that the fields wrap before their text clips. */
-const MIN_FIELD_WIDTH = size.column + 2 * space.md;
-
 function RailCard(props: { kind: RailKind; accessory: ReactNode; children: ReactNode }) {
   const { kind, accessory, children } = props;
-  const { fontScale } = useWindowDimensions();
+
   return (
     <Card gap="$xs" paddingTop="$sm">
       <XStack alignItems="center" flexWrap="wrap" columnGap="$sm">
@@ -33,13 +31,7 @@ function RailCard(props: { kind: RailKind; accessory: ReactNode; children: React
         </XStack>
         {accessory}
       </XStack>
-      <XStack flexWrap="wrap" gap="$sm">
-        {Children.map(children, (field) => (
-          <View flexGrow={1} flexBasis={MIN_FIELD_WIDTH * fontScale}>
-            {field}
-          </View>
-        ))}
-      </XStack>
+      <FieldRow isDense>{children}</FieldRow>
     </Card>
   );
 }

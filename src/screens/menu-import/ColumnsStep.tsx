@@ -15,7 +15,7 @@ import type { Layout } from '@/domain/import/layout';
 import { findMissingField, IMPORT_FIELDS } from '@/domain/import/mapping';
 import { useAction } from '@/hooks/useAction';
 import { ColumnSheet } from './ColumnSheet';
-import { FieldRow } from './FieldRow';
+import { MappingRow } from './MappingRow';
 import { LayoutSheet } from './LayoutSheet';
 import { waitForPaint } from './wait-for-paint';
 
@@ -54,7 +54,7 @@ export function ColumnsStep(props: ColumnsStepProps) {
     (field === 'price' && mapping.sizePrices.length === 0);
   const unusedFields = IMPORT_FIELDS.filter((field) => !isUsed(field));
   const renderField = (field: ImportField) => (
-    <FieldRow
+    <MappingRow
       key={field}
       field={field}
       columns={table.columns.filter(({ index }) => mapping[field].includes(index))}

@@ -9,7 +9,7 @@ import type { ImportField } from '@/domain/import/header-synonyms';
 import type { Column } from '@/domain/import/table';
 import { FIELD_LABELS, formatSamples } from './field-labels';
 
-interface FieldRowProps {
+interface MappingRowProps {
   field: ImportField;
   /** The columns that the field is read from. */
   columns: Column[];
@@ -17,7 +17,7 @@ interface FieldRowProps {
   onPress(): void;
 }
 
-export function FieldRow({ field, columns, isRequired, onPress }: FieldRowProps) {
+export function MappingRow({ field, columns, isRequired, onPress }: MappingRowProps) {
   const { label, hint } = FIELD_LABELS[field];
   const isMapped = columns.length > 0;
   const columnLabels = columns.map((column) => column.label).join(', ');

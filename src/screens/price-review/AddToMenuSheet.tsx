@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/Button';
-import { ChipGroup } from '@/components/ChipGroup';
+
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { listMenuItems } from '@/database/menu-item.repository';
@@ -13,9 +12,9 @@ import {
   type PriceReview,
 } from '@/domain/capture/price-review';
 import { formatCount } from '@/domain/count';
-import { listCategories, resolveCategory, suggestCategories } from '@/domain/menu/category';
+import { listCategories, resolveCategory } from '@/domain/menu/category';
 import type { MenuSummary } from '@/domain/menu/menu';
-import { FormTextField } from '@/forms/fields';
+import { FormCategoryField } from '@/forms/category-field';
 import { MenuTargetFields, useMenuTargetForm } from '@/forms/menu-target/menu-target.form';
 import { ensureTargetMenu } from '@/forms/menu-target/menu-target.mapping';
 import type { MenuTarget } from '@/forms/menu-target/menu-target.schema';
@@ -34,8 +33,8 @@ interface AddToMenuSheetProps {
 
 export function AddToMenuSheet(props: AddToMenuSheetProps) {
   const { review, venueId, menus, proposedMenuId, onAdded, onClose } = props;
-  const { control, handleSubmit, setValue, formState } = useMenuTargetForm(menus, proposedMenuId);
-  const [selectedMenuId, typedCategory] = useWatch({ control, name: ['menuId', 'category'] });
+  const { control, handleSubmit, formState } = useMenuTargetForm(menus, proposedMenuId);
+  const selectedMenuId = useWatch({ control, name: 'menuId' });
 
   const addItems = useDatabaseWrite(
     async (transaction, target: MenuTarget) => {
@@ -57,7 +56,7 @@ export function AddToMenuSheet(props: AddToMenuSheetProps) {
     listMenuItems(transaction, selectedMenuId),
   );
   const categories = listCategories(menuItems);
-  const suggestions = suggestCategories(categories, typedCategory);
+
   const confirmedRows = listConfirmedRows(review.rows);
   const unconfirmedCount = review.rows.length - confirmedRows.length;
   // Once the write commits, the menu holds the confirmed rows themselves.
@@ -87,23 +86,7 @@ export function AddToMenuSheet(props: AddToMenuSheetProps) {
       }
     >
       <MenuTargetFields control={control} menus={menus} />
-      <YStack gap="$sm">
-        <FormTextField
-          control={control}
-          name="category"
-          label="Category"
-          placeholder="Optional, such as Coffee"
-        />
-        {suggestions.length > 0 ? (
-          <ChipGroup
-            label="This menu’s categories"
-            isOnSurface
-            options={suggestions.map((name) => ({ value: name, label: name }))}
-            value={resolveCategory(categories, typedCategory.trim())}
-            onChange={(name) => setValue('category', name, { shouldValidate: true })}
-          />
-        ) : null}
-      </YStack>
+      <FormCategoryField control={control} name="category" categories={categories} />
       {duplicateCount > 0 ? (
         <Notice tone="warning" icon="content-copy">
           This menu already has {formatCount(duplicateCount, 'item')} with the same name. You will

@@ -68,7 +68,7 @@ export function ComparisonContent(props: ComparisonContentProps) {
         />
       </Card>
       <CustomerPrices venue={venue} mix={mix} comparison={comparison} />
-      <ResultFactors venue={venue} mix={mix} capRates={capRates} onOpenPayments={onOpenPayments} />
+      <ResultFactors venue={venue} mix={mix} capRates={capRates} />
       <Disclaimer />
     </>
   );

@@ -30,13 +30,13 @@ interface PricingPlanSheetProps {
   venue: Venue;
   mix: PaymentMix;
   capRates: readonly CapRate[];
-  onAddMargin(): void;
+
   onOpenRouting(): void;
   onClose(): void;
 }
 
 function CapCutEstimate(props: PricingPlanSheetProps) {
-  const { venue, mix, capRates, onAddMargin, onOpenRouting } = props;
+  const { venue, mix, capRates, onOpenRouting } = props;
   const today = useToday();
   if (!areCapsCounted(venue)) {
     return (
@@ -47,8 +47,8 @@ function CapCutEstimate(props: PricingPlanSheetProps) {
   }
   if (venue.acquirerMarginPct === null) {
     return (
-      <Notice action={{ label: 'Add the margin', onPress: onAddMargin }}>
-        To see what the cut is worth to you, add your provider’s margin, near the end of Payments.
+      <Notice action={{ label: 'Add the margin', onPress: onOpenRouting }}>
+        To see what the cut is worth to you, add your provider’s margin.
       </Notice>
     );
   }

@@ -16,10 +16,9 @@ interface ResultFactorsProps {
   venue: Venue;
   mix: PaymentMix;
   capRates: readonly CapRate[];
-  onOpenPayments(): void;
 }
 
-export function ResultFactors({ venue, mix, capRates, onOpenPayments }: ResultFactorsProps) {
+export function ResultFactors({ venue, mix, capRates }: ResultFactorsProps) {
   const navigation = useRootNavigation();
   const [openSheet, setOpenSheet] = useState<'averageSale' | 'pricingPlan' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -50,10 +49,7 @@ export function ResultFactors({ venue, mix, capRates, onOpenPayments }: ResultFa
           venue={venue}
           mix={mix}
           capRates={capRates}
-          onAddMargin={() => {
-            closeSheet();
-            onOpenPayments();
-          }}
+
           onOpenRouting={() => {
             closeSheet();
             navigation.navigate('Routing', { venueId: venue.id });

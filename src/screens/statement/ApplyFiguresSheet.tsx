@@ -121,12 +121,10 @@ export function ApplyFiguresSheet(props: ApplyFiguresSheetProps) {
   }
   if (figures) return <PreviewSheet {...props} figures={figures} />;
 
-  const summary = summarizeStatement(statement);
   return (
     <OneRateSheet
       currency={venue.currency}
-      initialRatePct={summary.effectiveRatePct}
-      initialAverageTransactionCents={summary.averageTransactionCents}
+      knownFigures={summarizeStatement(statement)}
       submitLabel="Preview changes"
       onSubmit={setBaseMix}
       onClose={onClose}

@@ -1,5 +1,5 @@
-import { buildRail } from '@dev/samples/builders';
 import fc from 'fast-check';
+import { buildRail } from '@dev/samples/builders';
 
 import { CARD_RAIL_KINDS } from '../../payment-mix';
 import { ROUNDING_RULES } from '../rounding';
