@@ -18,9 +18,10 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
   },
-  // A tour visits screens and states. `e2e` checks each for accessibility; the others save it.
+  // A tour visits screens and states. `e2e` checks each for accessibility; `screenshots` saves it.
   projects: [
     { name: 'e2e', testMatch: ['*.spec.ts', '*.tour.ts'] },
+    { name: 'timings', testMatch: '*.timing.ts', timeout: 600_000 },
     { name: 'screenshots', testMatch: '*.tour.ts', use: { deviceScaleFactor: 2 } },
     {
       name: 'screenshots-small',

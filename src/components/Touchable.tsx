@@ -7,7 +7,7 @@ import { motion } from '@/theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Tamagui style props, with tokens. */
   style?: TamaguiViewStyle;
   children: ReactNode;

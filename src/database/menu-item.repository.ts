@@ -41,7 +41,7 @@ export async function listMenuItems(transaction: Transaction, menuId: string): P
     .map((row) => ({ ...row, variants: getVariants(row.id), extras: getExtras(row.id) }));
 }
 
-export function markMenuUpdated(transaction: Transaction, menuId: string) {
+function markMenuUpdated(transaction: Transaction, menuId: string) {
   return transaction.execute('UPDATE menus SET updated_at = ? WHERE id = ?', [
     transaction.timestamp,
     menuId,
@@ -121,7 +121,7 @@ export function deleteAllMenuItems(transaction: Transaction, menuId: string) {
   return transaction.execute('DELETE FROM menu_items WHERE menu_id = ?', [menuId]);
 }
 
-export interface PriceLineUpdate extends Pick<PriceLine, 'targetId' | 'type'> {
+interface PriceLineUpdate extends Pick<PriceLine, 'targetId' | 'type'> {
   value: number;
 }
 

@@ -33,7 +33,7 @@ export function getMenuOverview(transaction: Transaction, menuId: string) {
 export async function getMenu(transaction: Transaction, menuId: string): Promise<Menu> {
   const row = await queryRequiredRow<Omit<Menu, 'items'>>(
     transaction,
-    'SELECT id, venue_id AS venueId, name FROM menus WHERE id = ?',
+    'SELECT id, venue_id AS venueId, name, footer_line AS footerLine FROM menus WHERE id = ?',
     [menuId],
   );
   return { ...row, items: await listMenuItems(transaction, menuId) };
@@ -58,6 +58,10 @@ export function renameMenu(transaction: Transaction, menuId: string, name: strin
     transaction.timestamp,
     menuId,
   ]);
+}
+
+export function updateFooterLine(transaction: Transaction, menuId: string, footerLine: string) {
+  return transaction.execute('UPDATE menus SET footer_line = ? WHERE id = ?', [footerLine, menuId]);
 }
 
 export function deleteMenu(transaction: Transaction, menuId: string) {

@@ -12,7 +12,7 @@ export interface PreferenceService {
 }
 
 /** The part of AsyncStorage that preferences use. */
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

@@ -15,7 +15,7 @@ export type OverrideRule = (line: PriceLine) => number | null;
 export const holdPrice: OverrideRule = (line) => line.priceCents;
 export const followPlan: OverrideRule = () => null;
 
-export interface PlanState {
+interface PlanState {
   choices: PlanChoices;
   overrides: Overrides;
   /** The `targetId`s whose override is an accepted suggestion. */

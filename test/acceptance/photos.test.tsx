@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_CANDIDATES } from '@dev/samples/photo-candidates';
 import { SAMPLE_CAFE } from '@dev/samples/venues';
 
-import { insertSamplePlan } from '../support/every-table';
+import { insertSamplePlan } from '@dev/samples/sample-plan';
 import { addConfirmedRows, renderPriceReview, toggleRow } from '../support/price-review';
 import { pressButton } from '../support/user-actions';
 

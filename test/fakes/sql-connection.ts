@@ -2,7 +2,7 @@ import initSqlJs, { type SqlJsStatic } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '@/database/database';
 
-export interface FakeSqlConnection extends SqlConnection {
+interface FakeSqlConnection extends SqlConnection {
   /** Makes the next `execute` whose SQL matches `pattern` throw. */
   failNextWrite(pattern?: RegExp): void;
   /** Every statement passed to `query` or `execute` so far. */

@@ -23,7 +23,7 @@ export type OmissionReason =
   | 'NO_REQUESTS';
 
 /** A paragraph and its one-line summary. With both `text` and `omission`, a part is omitted. */
-export type SectionContent =
+type SectionContent =
   | { text: string; summary: string; omission?: OmissionReason }
   | { text: null; omission: OmissionReason };
 

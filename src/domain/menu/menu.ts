@@ -47,6 +47,8 @@ export interface Menu {
   id: string;
   venueId: string;
   name: string;
+  /** The last line of the printed menu; empty for none. */
+  footerLine: string;
   /** In menu order, with the items of each category adjacent. */
   items: MenuItem[];
 }

@@ -3,7 +3,7 @@ import { calculateRevenueChangeCents } from './revenue';
 import { createRounding, type RoundingRule } from './rounding';
 
 /** The lines that balancing works with. They do not depend on the rounding rule. */
-export interface BalanceBasis {
+interface BalanceBasis {
   /** The indexes of the lines that move together, in menu order. Each group has some volume. */
   groups: number[][];
   /** The indexes of the extras without an override, which balancing holds. */

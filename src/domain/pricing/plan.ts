@@ -21,7 +21,7 @@ export interface RuleOutcome {
   averageRisePct: number;
 }
 
-export type RuleOutcomes = Record<RoundingRule, RuleOutcome>;
+type RuleOutcomes = Record<RoundingRule, RuleOutcome>;
 
 interface PlanOptions {
   upliftPpb: number;

@@ -10,7 +10,7 @@ import {
 
 const MAX_COST_PCT_OF_REVENUE = 1;
 
-export interface Suggestion {
+interface Suggestion {
   action: 'HOLD' | 'LOWER';
   /** The price point that the suggestion keeps the line at or under. */
   pointCents: number;

@@ -14,7 +14,7 @@ interface WorkingRow {
   isTotal?: boolean;
 }
 
-export interface WorkingStep {
+interface WorkingStep {
   title: string;
   rows: WorkingRow[];
 }

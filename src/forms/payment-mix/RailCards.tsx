@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { View, XStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
 import { Card } from '@/components/Card';
+import { RailDot } from '@/components/RailDot';
 import { Text } from '@/components/Text';
 import { RAIL_LABELS, type CardRailKind, type RailKind } from '@/domain/payment-mix';
 import type { Venue } from '@/domain/venue';
-import { RAIL_COLORS } from '@/theme/colors';
 
 import { FieldRow } from '../field-row';
 import { FormMoneyField, FormPercentField, FormSwitchRow } from '../fields';
@@ -19,12 +19,7 @@ function RailCard(props: { kind: RailKind; accessory: ReactNode; children: React
     <Card gap="$xs" paddingTop="$sm">
       <XStack alignItems="center" flexWrap="wrap" columnGap="$sm">
         <XStack flexGrow={1} alignItems="center" gap="$sm" minHeight="$touch">
-          <View
-            width="$dot"
-            height="$dot"
-            borderRadius="$pill"
-            backgroundColor={RAIL_COLORS[kind]}
-          />
+          <RailDot kind={kind} />
           <Text role="heading" variant="header">
             {RAIL_LABELS[kind]}
           </Text>

@@ -28,10 +28,8 @@ interface PdfCardProps {
 
 export function PdfCard({ menu, plan, isPlanRequested, fileSharing }: PdfCardProps) {
   const [chosenSource, setChosenSource] = useState<PriceSource | null>(null);
-  const [footerLine, setFooterLine] = useState('');
-  const { discardDialog } = useUnsavedChangesGuard(
-    footerLine.trim() !== '' && footerLine !== fileSharing.sharedFooterLine,
-  );
+  const [footerLine, setFooterLine] = useState(menu.footerLine);
+  const { discardDialog } = useUnsavedChangesGuard(footerLine !== menu.footerLine);
   // Once a plan is applied, the menu holds its prices and any later edits.
   const defaultSource = plan?.appliedAt && !isPlanRequested ? 'CURRENT' : 'PLAN';
   const source = chosenSource ?? defaultSource;

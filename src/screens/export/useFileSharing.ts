@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { updateFooterLine } from '@/database/menu.repository';
 import { getPlan } from '@/database/plan.repository';
 import { buildFileName } from '@/domain/export/file-name';
 import { writeMenuCsv } from '@/domain/export/menu-csv';
@@ -11,6 +12,7 @@ import type { Menu } from '@/domain/menu/menu';
 import { listPriceLines } from '@/domain/menu/price-line';
 import type { Venue } from '@/domain/venue';
 import { useAction } from '@/hooks/useAction';
+import { useDatabaseWrite } from '@/hooks/useDatabaseWrite';
 import { useServices, useToday } from '@/hooks/useServices';
 
 type ShareRequest =
@@ -22,8 +24,6 @@ type ShareRequest =
 export interface FileSharing {
   shareFile(request: ShareRequest): void;
   busyKind: ShareRequest['kind'] | null;
-  /** The footer line of the last PDF that reached the share sheet. */
-  sharedFooterLine: string;
 }
 
 /** One action serves all three files, because Android rejects a second open share sheet. */
@@ -31,7 +31,10 @@ export function useFileSharing(venue: Venue, menu: Menu): FileSharing {
   const { database, sharing } = useServices();
   const today = useToday();
   const [lastKind, setLastKind] = useState<ShareRequest['kind'] | null>(null);
-  const [sharedFooterLine, setSharedFooterLine] = useState('');
+  const saveFooterLine = useDatabaseWrite(
+    (transaction, footerLine: string) => updateFooterLine(transaction, menu.id, footerLine),
+    { errorMessage: 'The footer line is on this PDF, but could not be saved for next time.' },
+  );
 
   function getFileName(contents: string, extension: 'csv' | 'pdf') {
     return buildFileName([venue.name, menu.name, contents], today, extension);
@@ -51,7 +54,7 @@ export function useFileSharing(venue: Venue, menu: Menu): FileSharing {
       html: renderMenuHtml({ venue, menuName: menu.name, lines, footerLine }),
       page: getPdfPage(venue.currency),
     });
-    setSharedFooterLine(footerLine);
+    if (footerLine !== menu.footerLine) await saveFooterLine.run(footerLine);
   }
 
   async function createAndShare(request: ShareRequest) {
@@ -75,5 +78,5 @@ export function useFileSharing(venue: Venue, menu: Menu): FileSharing {
   const { run, isRunning } = useAction(createAndShare, {
     errorMessage: 'The file could not be shared. Check that your phone has space, then try again.',
   });
-  return { shareFile: run, busyKind: isRunning ? lastKind : null, sharedFooterLine };
+  return { shareFile: run, busyKind: isRunning ? lastKind : null };
 }

@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { deleteOrphanedPhotos } from '@/services/delete-orphaned-photos';
 import type { PhotoSource } from '@/services/photo.service';
 
-export type CaptureState =
+type CaptureState =
   | { step: 'choosing' }
   | { step: 'denied'; source: PhotoSource }
   | { step: 'reading'; fileName: string }

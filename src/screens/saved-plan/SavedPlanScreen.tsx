@@ -6,14 +6,14 @@ import { QueryScreen } from '@/components/QueryView';
 import { Screen, ScreenHeader } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { getPlan } from '@/database/plan.repository';
+
 import { formatDate } from '@/domain/date';
 import type { Menu } from '@/domain/menu/menu';
 import { toPricedMenu } from '@/domain/pricing/plan-snapshot';
 import type { SavedPlan } from '@/domain/pricing/saved-plan';
 import { isComparisonOnly } from '@/domain/pricing/scenario';
 import { describeTaxBasis, type Venue } from '@/domain/venue';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useSavedPlan } from '@/hooks/useSavedPlans';
 import { useMenuWithVenue } from '@/hooks/useMenuWithVenue';
 import { useToday } from '@/hooks/useServices';
 import type { RouteProps } from '@/navigation/routes';
@@ -72,9 +72,7 @@ function SavedPlanView({ plan, menu, venue }: { plan: SavedPlan; menu: Menu; ven
 export function SavedPlanScreen({ route }: RouteProps<'SavedPlan'>) {
   const { menuId, planId } = route.params;
   const menuQuery = useMenuWithVenue(menuId);
-  const planQuery = useDatabaseQuery(['plan', planId], (transaction) =>
-    getPlan(transaction, planId),
-  );
+  const planQuery = useSavedPlan(planId);
   return (
     <QueryScreen title={TITLE} query={menuQuery}>
       {(data) => (

@@ -13,12 +13,12 @@ import { ScreenFooter } from '@/components/ScreenFooter';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { listPlanSummaries } from '@/database/plan.repository';
+
 import { formatDate } from '@/domain/date';
 import type { SavedPlanSummary } from '@/domain/pricing/saved-plan';
 import { isComparisonOnly } from '@/domain/pricing/scenario';
 import type { Venue } from '@/domain/venue';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { usePlanSummaries } from '@/hooks/useSavedPlans';
 import { useMenuWithVenue } from '@/hooks/useMenuWithVenue';
 import { useToday } from '@/hooks/useServices';
 import type { RouteProps } from '@/navigation/routes';
@@ -61,9 +61,7 @@ function SavedPlanRow({ plan, venue }: { plan: SavedPlanSummary; venue: Venue })
 
 export function SavedPlansScreen({ navigation, route }: RouteProps<'SavedPlans'>) {
   const { menuId } = route.params;
-  const plansQuery = useDatabaseQuery(['planSummaries', menuId], (transaction) =>
-    listPlanSummaries(transaction, menuId),
-  );
+  const plansQuery = usePlanSummaries(menuId);
   const openNewPlan = () => navigation.navigate('RepricePlan', { menuId }, { pop: true });
 
   return (

@@ -4,6 +4,7 @@ CREATE TABLE menus (
   venue_id TEXT NOT NULL REFERENCES venues ON DELETE CASCADE,
   name TEXT NOT NULL,
   source TEXT NOT NULL,
+  footer_line TEXT NOT NULL DEFAULT '',
   repriced_at TEXT,
   updated_at TEXT NOT NULL
 ) STRICT;

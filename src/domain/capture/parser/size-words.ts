@@ -9,7 +9,7 @@ const SEPARATOR = '[\\s/|(),.:·•–—-]';
 const TRAILING_SIZE = new RegExp(`(?:^|${SEPARATOR})(${SIZE})${SEPARATOR}*$`, 'i');
 const SIZE_WITH_MEASURE = new RegExp(`^(?:${SIZE_NAME}) \\(?${MEASURE}\\)?$`, 'i');
 
-export interface SizeWord {
+interface SizeWord {
   text: string;
   startIndex: number;
 }

@@ -129,6 +129,27 @@ describe('the footer line', () => {
     expect((await sharePdf(sharing)).html).toContain('10% on Sundays &amp; holidays');
   });
 
+  test('is remembered once it has been shared', async () => {
+    const { sharing } = await renderExport();
+    await fillField(FOOTER_LABEL, '10% on Sundays');
+    await sharePdf(sharing);
+    await pressButton('Back');
+
+    await pressButton('Export');
+
+    expect(await screen.findByLabelText(FOOTER_LABEL)).toHaveDisplayValue('10% on Sundays');
+  });
+
+  test('is reported when it cannot be remembered', async () => {
+    const { sharing, connection } = await renderExport();
+    await fillField(FOOTER_LABEL, '10% on Sundays');
+    connection.failNextWrite();
+
+    await sharePdf(sharing);
+
+    expect(await screen.findByText(/could not be saved for next time/)).toBeOnTheScreen();
+  });
+
   test('is not discarded without a question before it is shared', async () => {
     await renderExport();
     await fillField(FOOTER_LABEL, '10% on Sundays');

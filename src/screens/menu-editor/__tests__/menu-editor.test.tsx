@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import ReorderableList from 'react-native-reorderable-list';
+import { insertAppliedSamplePlan } from '@dev/samples/sample-plan';
 import { generateMenuItems } from '@dev/samples/generated-menu';
 import { expandItem, renderMenuEditor } from '@test/support/menu-editor';
 import { advanceTime, fillField, pressButton } from '@test/support/user-actions';
@@ -16,11 +17,7 @@ async function dropRow(from, to) {
 }
 
 async function seedPlanAndPhoto(transaction, { venueId, menuIds: [menuId] }) {
-  await transaction.execute(
-    `INSERT INTO plans (id, menu_id, inputs_json, uplift_pct, raised_count, line_count, created_at,
-       applied_at) VALUES ('plan', ?1, '{}', 1, 0, 0, ?2, ?2)`,
-    [menuId, transaction.timestamp],
-  );
+  await insertAppliedSamplePlan(transaction, menuId);
   await transaction.execute(
     `INSERT INTO menu_photos (id, venue_id, menu_id, file_name, captured_at)
      VALUES ('photo', ?, ?, 'board.jpg', ?)`,
