@@ -46,6 +46,7 @@ export function PlanEditor({ sources, savedPlanCount, isSecondRise }: PlanEditor
   const savePlan = useDatabaseWrite(
     (transaction) => insertPlan(transaction, createPlanDraft(menuId, inputs, pricedMenu, outcome)),
     {
+      keepsMenus: true,
       errorMessage: 'The plan could not be saved. Your choices are still here.',
       onSuccess: (planId) => {
         showToast({ message: 'Plan saved.' });

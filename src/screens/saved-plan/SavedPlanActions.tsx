@@ -13,6 +13,7 @@ export function SavedPlanActions({ plan, onExport }: { plan: SavedPlan; onExport
   const navigation = useRootNavigation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const confirmDeletion = useDatabaseWrite((transaction) => deletePlan(transaction, plan.id), {
+    keepsMenus: true,
     errorMessage: 'The plan could not be deleted. Nothing was removed.',
     onSuccess: () => {
       setIsConfirmingDeletion(false);
