@@ -106,6 +106,56 @@ test('plans with missing volumes and a margin', async ({ app }) => {
   await app.capture('plan-caps');
 });
 
+test('a plan without a payment mix, then for a venue that never surcharged', async ({ app }) => {
+  await app.launchWithSamples();
+  await app.press(/Kōwhai Kitchen/);
+  await app.press('Menus', 'tab');
+  await app.press('New menu');
+  await app.press('Create menu');
+  await app.press('Add item');
+  await app.fill('Item name', 'Cheese scone');
+  await app.fill('Price', '6.10');
+  await app.press('Save item');
+  await app.press('Plan new prices');
+  await app.expectText('First, what do cards cost you?');
+  await app.capture('plan-no-mix');
+  await app.press('Add your payment mix');
+  await app.press('One rate for all cards');
+  await app.fill('Card rate', '1.6');
+  await app.fill('Cash share', '10');
+  await app.fill('Average sale', '20');
+  await app.press('We surcharged cards', 'switch');
+  await app.press('Save payment mix');
+  await app.expectText('no price rise is needed');
+  await app.capture('venue-menus-never-surcharged');
+  await app.press('Plan new prices');
+  await app.expectText('You didn’t surcharge');
+  await app.capture('plan-never-surcharged');
+  await app.press('Save plan');
+  await app.expectText('Send to your till');
+  await app.press('Back');
+  await app.press(/^Main menu/);
+  await app.press(/^Saved plans/);
+  await app.press(/No rise needed/);
+  await app.press('Delete plan');
+  await app.press('Delete');
+  await app.expectText('No saved plans');
+  await app.capture('saved-plans-empty');
+});
+
+test('a plan that loads slowly, then fails', async ({ app }) => {
+  await app.launchWithSamples();
+  await app.press(/Wattle Street Café/);
+  await app.expectText('$1,979');
+  await app.setFault('database-stall');
+  await app.press('Plan new prices');
+  await app.page.getByRole('progressbar').waitFor();
+  await app.capture('plan-loading');
+  await app.setFault('database-read');
+  await app.expectText('This didn’t load');
+  await app.capture('plan-load-failed');
+});
+
 test('a plan with long names and large amounts @extreme', async ({ app }) => {
   await app.launchWithSamples('extreme');
   await openPlan(app, /The Grand Esplanade/);

@@ -1,6 +1,7 @@
 import Svg, { Rect } from 'react-native-svg';
 import { View, XStack, YStack } from 'tamagui';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useColorResolver } from '@/theme/colors';
 import { size, type ColorToken } from '@/theme/tokens';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ export interface Bar {
 /** Horizontal bars scaled to the largest. Each row states its label and value as text. */
 export function BarChart({ bars }: { bars: readonly Bar[] }) {
   const resolveColor = useColorResolver();
+  const isTextLarge = useIsTextLarge();
   const maxValue = Math.max(...bars.map((bar) => bar.value));
   const shape = { height: size.bar, rx: size.bar / 2 };
   return (
@@ -32,7 +34,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }) {
               </Text>
             ) : null}
           </YStack>
-          <View flex={7} aria-hidden>
+          <View flex={isTextLarge ? 2 : 7} aria-hidden>
             <Svg width="100%" height={size.bar}>
               <Rect {...shape} width="100%" fill={resolveColor('$surfaceMuted')} />
               {bar.value > 0 ? (

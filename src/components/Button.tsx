@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
 import { useColorResolver } from '@/theme/colors';
-import { size as sizes, type ColorToken } from '@/theme/tokens';
+import { maxTextScale, size as sizes, type ColorToken } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -62,7 +62,13 @@ export function Button(props: ButtonProps) {
       {icon && !isBusy ? (
         <Icon name={icon} color={color} size={isSmall ? 'iconSmall' : 'icon'} />
       ) : null}
-      <Text variant={isSmall ? 'hint' : 'label'} weight="semibold" color={color} textAlign="center">
+      <Text
+        variant={isSmall ? 'hint' : 'label'}
+        weight="semibold"
+        color={color}
+        textAlign="center"
+        maxFontSizeMultiplier={maxTextScale.button}
+      >
         {label}
       </Text>
     </Touchable>

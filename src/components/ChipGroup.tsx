@@ -46,12 +46,18 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>) {
               justifyContent: 'center',
               paddingHorizontal: '$md',
               minWidth: '$touch',
+              maxWidth: '$chipMax',
               alignItems: 'center',
               borderRadius: '$pill',
               backgroundColor: isSelected ? '$primary' : idleColor,
             }}
           >
-            <Text variant="hint" weight="semibold" color={isSelected ? '$onPrimary' : '$text'}>
+            <Text
+              variant="hint"
+              weight="semibold"
+              numberOfLines={1}
+              color={isSelected ? '$onPrimary' : '$text'}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { Tone } from '@/theme/colors';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -19,7 +20,8 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'accent', icon = 'info', title, children, action }: NoticeProps) {
-  const isActionInline = (action?.label.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
+  const isTextLarge = useIsTextLarge();
+  const isActionInline = !isTextLarge && (action?.label.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
   const button = action ? <Button {...action} variant="surface" size="small" /> : null;
   return (
     <YStack backgroundColor="$surface" borderRadius="$block">

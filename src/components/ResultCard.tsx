@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -23,11 +24,17 @@ interface ResultCardProps {
 /** The dark card that opens a result screen with its answer. */
 export function ResultCard(props: ResultCardProps) {
   const { label, figure, unit, labelAccessory, figureAccessory, children } = props;
-  const isLarge = figure.length <= MAX_LARGE_FIGURE_LENGTH;
+  const isTextLarge = useIsTextLarge();
+  const isShortFigure = figure.length <= MAX_LARGE_FIGURE_LENGTH;
   return (
     <YStack backgroundColor="$result" borderRadius="$card" padding="$inset" gap="$sm">
       <YStack>
-        <XStack alignItems="center" justifyContent="space-between" gap="$sm">
+        <XStack
+          alignItems="center"
+          justifyContent="space-between"
+          flexWrap={isTextLarge ? 'wrap' : 'nowrap'}
+          gap="$sm"
+        >
           <Text weight="medium" color="$onResultMuted">
             {label}
           </Text>
@@ -40,7 +47,7 @@ export function ResultCard(props: ResultCardProps) {
           columnGap="$sm"
         >
           <XStack alignItems="baseline" flexWrap="wrap" columnGap="$sm" flexShrink={1}>
-            <Text variant={isLarge ? 'result' : 'title'} color="$onResult">
+            <Text variant={isShortFigure ? 'result' : 'title'} color="$onResult">
               {figure}
             </Text>
             {unit ? <Text color="$onResultMuted">{unit}</Text> : null}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
-import { space } from '@/theme/tokens';
+import { maxTextScale, space } from '@/theme/tokens';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -40,11 +40,16 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
     <XStack {...HEADER_STYLE}>
       <IconButton icon="arrow-back" label="Back" onPress={onBack ?? navigation.goBack} />
       <YStack flex={1}>
-        <Text role="heading" variant="header" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxTextScale.bar}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="hint" numberOfLines={2}>
+          <Text variant="hint" numberOfLines={2} maxFontSizeMultiplier={maxTextScale.bar}>
             {subtitle}
           </Text>
         ) : null}

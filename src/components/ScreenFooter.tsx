@@ -3,7 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
-import { size, space, type ColorToken } from '@/theme/tokens';
+import { maxTextScale, size, space, type ColorToken } from '@/theme/tokens';
 import { Text } from './Text';
 
 interface ScreenFooterProps {
@@ -29,11 +29,19 @@ export function ScreenFooter({ summary, children }: ScreenFooterProps) {
       >
         {summary ? (
           <YStack flex={1} aria-live="polite">
-            <Text variant="label" color={summary.titleColor}>
+            <Text
+              variant="label"
+              color={summary.titleColor}
+              maxFontSizeMultiplier={maxTextScale.bar}
+            >
               {summary.title}
             </Text>
             {summary.hint ? (
-              <Text variant="hint" color={summary.hintColor}>
+              <Text
+                variant="hint"
+                color={summary.hintColor}
+                maxFontSizeMultiplier={maxTextScale.bar}
+              >
                 {summary.hint}
               </Text>
             ) : null}

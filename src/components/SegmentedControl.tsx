@@ -1,6 +1,6 @@
 import { View, XStack } from 'tamagui';
 
-import { space } from '@/theme/tokens';
+import { maxTextScale, space } from '@/theme/tokens';
 import { SlidingHighlight } from './SlidingHighlight';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,11 +47,22 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
                 justifyContent: 'center',
               }}
             >
-              <Text variant="label" color={color} textAlign="center">
+              <Text
+                variant="label"
+                color={color}
+                textAlign="center"
+                maxFontSizeMultiplier={maxTextScale.bar}
+              >
                 {option.label}
               </Text>
               {option.hint ? (
-                <Text variant="tag" weight="regular" color={color} textAlign="center">
+                <Text
+                  variant="tag"
+                  weight="regular"
+                  color={color}
+                  textAlign="center"
+                  maxFontSizeMultiplier={maxTextScale.bar}
+                >
                   {option.hint}
                 </Text>
               ) : null}

@@ -6,7 +6,7 @@ import { SlidingHighlight } from '@/components/SlidingHighlight';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useColorResolver } from '@/theme/colors';
-import { size, space } from '@/theme/tokens';
+import { maxTextScale, size, space } from '@/theme/tokens';
 import type { HomeTabParams } from './routes';
 
 const TAB_ICONS: Record<keyof HomeTabParams, IconName> = {
@@ -48,7 +48,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               style={{ flex: 1, alignItems: 'center', justifyContent: 'center', gap: '$xxs' }}
             >
               <Icon name={TAB_ICONS[route.name as keyof HomeTabParams]} color={color} />
-              <Text variant="tag" color={color}>
+              <Text variant="tag" color={color} maxFontSizeMultiplier={maxTextScale.bar}>
                 {route.name}
               </Text>
             </Touchable>

@@ -111,6 +111,9 @@ export const typeScale = {
   tag: { fontSize: 12, lineHeight: 16, weight: 'semibold', maxScale: 2 },
 } as const;
 
+/** Bounds the system text size in bars and buttons, which do not scroll and cannot grow much. */
+export const maxTextScale = { bar: 1.3, button: 1.5 };
+
 export const space = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, inset: 20, xl: 24, xxl: 32 };
 
 export const radius = { none: 0, mark: 4, field: 12, block: 16, card: 24, pill: 999 };
@@ -139,7 +142,8 @@ export const size = {
   columnWide: 96,
   skeletonCard: 144,
   chart: 144,
-  textArea: 240,
+
+  chipMax: 260,
   dialog: 400,
 };
 

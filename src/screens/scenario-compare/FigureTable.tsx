@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { DividedList } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface Heading {
   label: string;
@@ -22,9 +22,6 @@ interface FigureTableProps {
   rows: FigureTableRow[];
 }
 
-/** Above this text scale, a row's label takes a line of its own. */
-const MAX_INLINE_FONT_SCALE = 1.3;
-
 const LABEL_CELL_STYLE = { flex: 5, flexBasis: 0 } as const;
 const STACKED_LABEL_CELL_STYLE = { width: '100%' } as const;
 const VALUE_CELL_STYLE = { flex: 6, flexBasis: 0 } as const;
@@ -36,7 +33,7 @@ function describeRow(row: FigureTableRow, columns: Heading[]): string {
 }
 
 export function FigureTable({ rowHeading, columns, rows }: FigureTableProps) {
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   const labelCellStyle = isStacked ? STACKED_LABEL_CELL_STYLE : LABEL_CELL_STYLE;
   return (
     <DividedList>
