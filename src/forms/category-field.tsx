@@ -19,7 +19,7 @@ export function FormCategoryField<Values extends FieldValues>(
         name={name}
         label="Category"
         placeholder={
-          suggestions.length > 0 ? 'Pick one or type your own' : 'Optional, such as Coffee'
+          suggestions.length > 0 ? 'Pick one or type your own' : 'Such as Coffee'
         }
       />
       {suggestions.length > 0 ? (
