@@ -18,9 +18,7 @@ export function FormCategoryField<Values extends FieldValues>(
         control={control}
         name={name}
         label="Category"
-        placeholder={
-          suggestions.length > 0 ? 'Pick one or type your own' : 'Such as Coffee'
-        }
+        placeholder={suggestions.length > 0 ? 'Pick one or type your own' : 'Such as Coffee'}
       />
       {suggestions.length > 0 ? (
         <ChipGroup

@@ -40,7 +40,10 @@ export function describeResult(
   const { weeklyRevenueChangeCents: changeCents, weeklyTargetCents: targetCents } = result;
   if (changeCents === null || targetCents === null) {
     return {
-      title: result.raisedCount === 0 ? 'No prices raised' : `${formatRaisedShare(result.raisedCount, lineCount)} raised`,
+      title:
+        result.raisedCount === 0
+          ? 'No prices raised'
+          : `${formatRaisedShare(result.raisedCount, lineCount)} raised`,
       hint: NO_VOLUME_TEXT,
     };
   }

@@ -15,7 +15,7 @@ import type { Plan } from './usePlan';
 function overrideWithUndo(plan: Plan, lines: readonly PriceLine[], getOverride: OverrideRule) {
   plan.overrideLines(lines, getOverride);
   showToast({
-    message: `${formatCount(lines.length, 'price')} ${getOverride === holdPrice ? 'held' : 'back on the plan'}.`,
+    message: `${formatCount(lines.length, 'price')} ${getOverride === holdPrice ? 'held' : 'back on the plan'}`,
     action: { label: 'Undo', onPress: () => plan.restoreOverrides(plan) },
   });
 }

@@ -49,7 +49,7 @@ export function PlanEditor({ sources, savedPlanCount, isSecondRise }: PlanEditor
       keepsMenus: true,
       errorMessage: 'The plan could not be saved. Your choices are still here.',
       onSuccess: (planId) => {
-        showToast({ message: 'Plan saved.' });
+        showToast({ message: 'Plan saved' });
         leaveWithoutAsking(() => navigation.replace('SavedPlan', { menuId, planId }));
       },
     },

@@ -62,7 +62,8 @@ function SavedPlanRow({ plan, venue }: { plan: SavedPlanSummary; venue: Venue })
 export function SavedPlansScreen({ navigation, route }: RouteProps<'SavedPlans'>) {
   const { menuId } = route.params;
   const plansQuery = usePlanSummaries(menuId);
-  const openNewPlan = () => navigation.navigate('RepricePlan', { menuId }, { pop: true });
+  const openNewPlan = () =>
+    navigation.navigate('RepricePlan', { menuId }, { pop: true, merge: true });
 
   return (
     <QueryScreen title={TITLE} query={useMenuWithVenue(menuId)}>

@@ -146,6 +146,17 @@ describe('overrides', () => {
     expect(screen.getByText('Enter a price between $0.00 and $9,999.99.')).toBeOnTheScreen();
   });
 
+  test('keeps a typed price when closing its sheet is cancelled', async () => {
+    await renderPlan(VENUE);
+    await pressButton(/^Burger, /);
+    await fillField('Or type a price', '25');
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Or type a price')).toHaveDisplayValue('25');
+  });
+
   test('holds every size of an item', async () => {
     await renderPlan(VENUE);
     await pressButton('Latte');

@@ -86,6 +86,20 @@ describe('a venue’s Menus tab', () => {
   });
 });
 
+test('a screen that throws while rendering offers a retry', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { connection } = await renderApp({ venue: SAMPLE_CAFE });
+  await connection.execute("UPDATE menus SET repriced_at = 'not a date'");
+  await pressButton(/Wattle Street/);
+  await screen.findByText('Something went wrong');
+  consoleError.mockRestore();
+  await connection.execute('UPDATE menus SET repriced_at = NULL');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('$1,979')).toBeOnTheScreen();
+});
+
 describe('start-up', () => {
   test('reports a database from a newer version', async () => {
     const connection = await createFakeSqlConnection();
