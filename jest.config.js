@@ -22,7 +22,10 @@ const transformIgnorePatterns = [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 120_000,
-  collectCoverageFrom: ['src/domain/**/*.ts'],
+  // Each rendered test file loads React Native again, and a worker with a large heap is slow to exit.
+  workerIdleMemoryLimit: '800MB',
+  collectCoverageFrom: ['src/domain/**/*.ts', '!**/__tests__/**'],
+  coverageReporters: ['text-summary', 'html'],
   coverageThreshold: { global: { branches: 95 } },
   projects: [
     {
