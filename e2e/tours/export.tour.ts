@@ -13,7 +13,7 @@ async function savePlan(app: AppDriver, choice: RegExp) {
 
 /** Captures the screen once the toast of an earlier step has gone. */
 async function captureWithoutToast(app: AppDriver, name: string) {
-  await expect(app.page.getByText(/^(Plan saved\.|Scone added)/)).toBeHidden();
+  await expect(app.page.getByText(/^(Plan saved|Scone added)/)).toBeHidden();
   await app.capture(name);
 }
 
